@@ -1,0 +1,4 @@
+import { buildStoryPack } from "./assets/story-pack";
+import { runScript } from "./run-script";
+
+runScript(buildStoryPack);

@@ -1,0 +1,16 @@
+import type { AppPlatform } from "@/platform/app-platform";
+
+const TEMPORARY_DIRECTORY = "temporary/";
+
+/** Returns an unused absolute URI that ends with `fileName`. The file is deleted at the next launch. */
+export function createTemporaryUri(
+  { fileStore, cryptoProvider }: Pick<AppPlatform, "fileStore" | "cryptoProvider">,
+  fileName: string,
+): string {
+  const directoryUri = `${fileStore.cacheDirectoryUri}${TEMPORARY_DIRECTORY}${cryptoProvider.createUuid()}/`;
+  return directoryUri + encodeURIComponent(fileName);
+}
+
+export function deleteTemporaryFiles({ fileStore }: Pick<AppPlatform, "fileStore">): Promise<void> {
+  return fileStore.deleteDirectory(fileStore.cacheDirectoryUri + TEMPORARY_DIRECTORY);
+}

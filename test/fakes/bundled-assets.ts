@@ -1,0 +1,14 @@
+import { createStoryAssets } from "./story-assets";
+
+export function createFakeBundledAssets() {
+  /** Maps each asset name to a Buffer. */
+  const assets = new Map(Object.entries(createStoryAssets()));
+
+  return {
+    assets,
+    listAssetNames: () => [...assets.keys()],
+    readAssetText: async (assetName) => assets.get(assetName).toString(),
+    readAssetRange: async (assetName, byteOffset, byteCount) =>
+      new Uint8Array(assets.get(assetName).subarray(byteOffset, byteOffset + byteCount)),
+  };
+}

@@ -1,0 +1,2 @@
+/** Rejection handler for work whose failure has no effect on the user's data, such as clean-up. */
+export function ignoreError(): void {}
