@@ -10,8 +10,14 @@ const transformedPackages = [
 ];
 
 const sharedConfig = {
-  moduleNameMapper: { "\\.css$": "<rootDir>/test/support/style-sheet.js", "^@/(.*)$": "<rootDir>/$1" },
+  moduleNameMapper: {
+    "\\.css$": "<rootDir>/test/support/style-sheet.js",
+    "^@/(.*)$": "<rootDir>/$1",
+    // Metro bundles this source too; the worklets of the compiled build capture whole modules.
+    "^@gorhom/bottom-sheet$": "@gorhom/bottom-sheet/src/index.ts",
+  },
   modulePathIgnorePatterns: ["<rootDir>/.cache", "<rootDir>/dev/dist"],
+  setupFilesAfterEnv: ["<rootDir>/test/support/set-up-tests.ts"],
   transformIgnorePatterns: [
     `/node_modules/(?!(${transformedPackages.join("|")}))`,
     "/node_modules/react-native-reanimated/plugin/",
@@ -26,7 +32,14 @@ function createPhoneProject(platformName) {
     preset: `jest-expo/${platformName}`,
     resolver: "react-native-worklets/jest/resolver",
     setupFiles: ["react-native-gesture-handler/jestSetup", "@shopify/flash-list/jestSetup"],
-    setupFilesAfterEnv: ["<rootDir>/test/support/set-up-phone-tests.ts"],
+    setupFilesAfterEnv: [...sharedConfig.setupFilesAfterEnv, "<rootDir>/test/support/set-up-phone-tests.ts"],
+    // The preset's transform, plus React Compiler, so that components re-render as they do on a phone.
+    transform: {
+      "^(?!.*/node_modules/).*\\.tsx?$": [
+        "babel-jest",
+        { caller: { name: "metro", bundler: "jest", platform: platformName, supportsReactCompiler: true } },
+      ],
+    },
     testMatch: ["<rootDir>/test/{flows,adapters}/**/*.test.{ts,tsx}"],
   };
 }

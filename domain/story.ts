@@ -6,7 +6,8 @@ export const MAX_ITEM_COUNT = 20;
 /** Text limits count UTF-16 code units, as the native text fields' maxLength does. */
 export const MAX_TITLE_LENGTH = 60;
 export const MAX_CAPTION_LENGTH = 200;
-export const MAX_IMAGE_SIDE_PX = 1600;
+export const MIN_RECORDING_DURATION_MS = 500;
+export const MAX_RECORDING_DURATION_MS = 60_000;
 
 const pictureSchema = z.object({
   source: z.enum(["camera", "gallery", "symbol", "bundled"]),
@@ -82,4 +83,9 @@ export function truncateText(text: string, maxLength: number): string {
 export function createCopyTitle(title: string): string {
   const suffix = " (copy)";
   return truncateText(title, MAX_TITLE_LENGTH - suffix.length).trimEnd() + suffix;
+}
+
+/** Whether tapping the item plays a recording or speaks a caption. */
+export function hasSound(item: ItemContent): boolean {
+  return item.audioUri !== null || item.caption.trim() !== "";
 }

@@ -1,11 +1,13 @@
 import { createCopyTitle, createStoryItems, type ItemContent, listMediaUris, type Story } from "@/domain/story";
 import type { CryptoProvider } from "@/platform/crypto-provider";
+import { createObservable, type Observable } from "@/utils/observable";
 import type { DraftRepository } from "./draft-repository";
 import type { MediaStore } from "./media-store";
 import type { StoryRepository } from "./story-repository";
 
 /** Changes a story and its media in an order that leaves the old or the new version whole after any failure. */
 export interface StoryLibrary {
+  lastSavedStory: Observable<Story | null>;
   /** Writes the record, whose media must exist, then deletes the media that only the previous version used. */
   saveStory(story: Story): Promise<void>;
   /** Returns a new user story with copies of all media. */
@@ -24,6 +26,7 @@ interface StoryLibraryDependencies {
 
 export function createStoryLibrary(dependencies: StoryLibraryDependencies): StoryLibrary {
   const { storyRepository, draftRepository, mediaStore, cryptoProvider } = dependencies;
+  const lastSavedStory = createObservable<Story | null>(null);
 
   function listSavedMediaUris(storyId: string): string[] {
     return listMediaUris(storyRepository.getStory(storyId)?.items ?? []);
@@ -38,6 +41,7 @@ export function createStoryLibrary(dependencies: StoryLibraryDependencies): Stor
   async function saveStory(story: Story): Promise<void> {
     const previousMediaUris = listSavedMediaUris(story.id);
     await storyRepository.writeStory(story);
+    lastSavedStory.setValue(story);
     await releaseMedia(story.id, previousMediaUris);
   }
 
@@ -85,5 +89,5 @@ export function createStoryLibrary(dependencies: StoryLibraryDependencies): Stor
     }
   }
 
-  return { saveStory, duplicateStory, deleteStory, releaseMedia };
+  return { lastSavedStory, saveStory, duplicateStory, deleteStory, releaseMedia };
 }

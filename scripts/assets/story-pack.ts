@@ -9,7 +9,7 @@ import {
   STORY_INDEX_ASSET_NAME,
   STORY_PACK_ASSET_NAME,
 } from "@/domain/built-in-story-index";
-import { MAX_IMAGE_SIDE_PX } from "@/domain/story";
+import { MAX_IMAGE_SIDE_PX } from "@/domain/image";
 import { GENERATED_ASSET_DIRECTORY } from "@/scripts/project-paths";
 import { extractPackageFiles } from "./photo-package";
 

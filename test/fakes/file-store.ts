@@ -32,6 +32,7 @@ export function createFakeFileStore(rootDirectory, storageFaults) {
   return {
     documentDirectoryUri: `${pathToFileURL(rootDirectory)}/documents/`,
     cacheDirectoryUri: `${pathToFileURL(rootDirectory)}/cache/`,
+    hasFile: (uri) => fs.existsSync(fileURLToPath(uri)),
     getFileSize: async (uri) => fs.statSync(fileURLToPath(uri), { throwIfNoEntry: false })?.size ?? null,
     listFileNames: async (uri) => (fs.existsSync(fileURLToPath(uri)) ? fs.readdirSync(fileURLToPath(uri)) : []),
     readFile: async (uri) => readFileRange(uri, 0, fs.statSync(fileURLToPath(uri)).size),

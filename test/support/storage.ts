@@ -1,10 +1,10 @@
 import { listMediaUris } from "@/domain/story";
-import { createStorageServices } from "@/services/storage-services";
+import { createAppServices } from "@/services/app-services";
 import { createJpegBytes } from "@/test/fakes/jpeg-bytes";
 
-/** Launches the storage services on `platform`. A second call with the same platform is a restart. */
-export async function launchStorageServices(platform) {
-  const services = createStorageServices(platform);
+/** Launches the services on `platform`. A second call with the same platform is a restart. */
+export async function launchServices(platform) {
+  const services = createAppServices(platform);
   await services.startUp.loadApp();
   return services;
 }

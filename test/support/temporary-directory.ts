@@ -4,11 +4,13 @@ import path from "node:path";
 
 const directories = [];
 
-afterAll(() => directories.forEach((directory) => fs.rmSync(directory, { force: true, recursive: true })));
-
-/** Returns the path of an empty directory that is deleted after the test file. */
 export function createTemporaryDirectory() {
   const directory = fs.mkdtempSync(path.join(os.tmpdir(), "and-then-"));
   directories.push(directory);
   return directory;
+}
+
+/** Jest calls it after each test file. */
+export function deleteTemporaryDirectories() {
+  directories.splice(0).forEach((directory) => fs.rmSync(directory, { force: true, recursive: true }));
 }

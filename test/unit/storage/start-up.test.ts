@@ -3,12 +3,12 @@ import { fileURLToPath } from "node:url";
 import { DEFAULT_SETTINGS } from "@/domain/settings";
 import { listMediaUris } from "@/domain/story";
 import { createFakePlatform } from "@/test/fakes/fake-platform";
-import { launchStorageServices, listStoredMediaUris, storeStory } from "@/test/support/storage";
+import { launchServices, listStoredMediaUris, storeStory } from "@/test/support/storage";
 import { buildStory } from "@/test/support/stories";
 
 async function createPhoneWithStory() {
   const platform = createFakePlatform();
-  const story = await storeStory(platform, await launchStorageServices(platform), buildStory());
+  const story = await storeStory(platform, await launchServices(platform), buildStory());
   return { platform, story };
 }
 
@@ -18,14 +18,14 @@ function listItemCounts(services) {
 
 describe("first launch", () => {
   test("installs the built-in stories of 3, 4 and 7 pictures", async () => {
-    expect(listItemCounts(await launchStorageServices(createFakePlatform()))).toEqual([3, 4, 7]);
+    expect(listItemCounts(await launchServices(createFakePlatform()))).toEqual([3, 4, 7]);
   });
 
   test("is ready and reports the built-in stories as not installed when storage is full", async () => {
     const platform = createFakePlatform();
     platform.storageFaults.isStorageFull = true;
 
-    const { startUp } = await launchStorageServices(platform);
+    const { startUp } = await launchServices(platform);
 
     expect(startUp.state.getValue()).toMatchObject({ status: "ready", areBuiltInStoriesInstalled: false });
   });
@@ -33,10 +33,10 @@ describe("first launch", () => {
   test("completes an interrupted installation at the next launch", async () => {
     const platform = createFakePlatform();
     platform.storageFaults.fillStorageAfter(6);
-    await launchStorageServices(platform);
+    await launchServices(platform);
     platform.storageFaults.isStorageFull = false;
 
-    expect(listItemCounts(await launchStorageServices(platform))).toEqual([3, 4, 7]);
+    expect(listItemCounts(await launchServices(platform))).toEqual([3, 4, 7]);
   });
 });
 
@@ -45,7 +45,7 @@ describe("an unreadable story record", () => {
     const { platform, story } = await createPhoneWithStory();
     platform.keyValueStore.values.set(`story:${story.id}`, text);
 
-    const services = await launchStorageServices(platform);
+    const services = await launchServices(platform);
 
     expect(listItemCounts(services)).toEqual([3, 4, 7]);
     expect(services.startUp.state.getValue().unreadableStoryCount).toBe(1);
@@ -55,7 +55,7 @@ describe("an unreadable story record", () => {
     const { platform, story } = await createPhoneWithStory();
     platform.keyValueStore.values.set(`story:${story.id}`, "{");
 
-    await launchStorageServices(platform);
+    await launchServices(platform);
 
     expect(await listStoredMediaUris(platform)).toEqual(listMediaUris(story.items).sort());
   });
@@ -63,7 +63,7 @@ describe("an unreadable story record", () => {
   test("is never overwritten", async () => {
     const { platform, story } = await createPhoneWithStory();
     platform.keyValueStore.values.set(`story:${story.id}`, "{");
-    const { storyLibrary } = await launchStorageServices(platform);
+    const { storyLibrary } = await launchServices(platform);
 
     await expect(storyLibrary.saveStory(story)).rejects.toThrow("must not be overwritten");
   });
@@ -72,7 +72,7 @@ describe("an unreadable story record", () => {
 test("keeps a copy of unreadable settings when new settings are stored", async () => {
   const platform = createFakePlatform();
   platform.keyValueStore.values.set("settings", "{corrupt");
-  const { settingsRepository } = await launchStorageServices(platform);
+  const { settingsRepository } = await launchServices(platform);
 
   await settingsRepository.updateSettings({ fontSize: "XL" });
 
@@ -84,7 +84,7 @@ test("deletes media that no record references", async () => {
   const { platform, story } = await createPhoneWithStory();
   platform.keyValueStore.values.delete(`story:${story.id}`);
 
-  await launchStorageServices(platform);
+  await launchServices(platform);
 
   expect(await listStoredMediaUris(platform)).toEqual([]);
 });
@@ -93,8 +93,8 @@ test("keeps all media through the launches after a reset of the key-value store"
   const { platform, story } = await createPhoneWithStory();
   platform.keyValueStore.values.clear();
 
-  await launchStorageServices(platform);
-  const { mediaStore } = await launchStorageServices(platform);
+  await launchServices(platform);
+  const { mediaStore } = await launchServices(platform);
 
   expect(await mediaStore.listRecoveredMediaUris()).toHaveLength(story.items.length);
 });
@@ -105,7 +105,7 @@ test("finds all media after the document directory's path changes", async () => 
   fs.renameSync(fileURLToPath(platform.fileStore.documentDirectoryUri), fileURLToPath(movedDirectoryUri));
   platform.fileStore.documentDirectoryUri = movedDirectoryUri;
 
-  const { mediaStore, storyRepository } = await launchStorageServices(platform);
+  const { mediaStore, storyRepository } = await launchServices(platform);
 
   const mediaUris = listMediaUris(storyRepository.getStory(story.id).items);
   expect(await Promise.all(mediaUris.map(mediaStore.hasMedia))).toEqual([true, true, true]);

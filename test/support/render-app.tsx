@@ -1,0 +1,52 @@
+import { act, screen, userEvent } from "@testing-library/react-native";
+import { renderRouter } from "expo-router/testing-library";
+import { ServicesProvider } from "@/store/services";
+import { createFakePlatform } from "@/test/fakes/fake-platform";
+import { launchServices, storeStory } from "./storage";
+
+/** Advances the fake timers, and runs the promises and renders that follow. */
+export async function advanceTime(durationMs = 0) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+async function launchApp(platform, initialUrl) {
+  const wrapper = ({ children }) => <ServicesProvider platform={platform}>{children}</ServicesProvider>;
+  renderRouter("./app", { initialUrl, wrapper });
+  await advanceTime();
+}
+
+/**
+ * Launches the whole app on a fake platform, under fake timers, and waits for its first screen.
+ * `stories` (from buildStory) and `settings` are stored before the launch.
+ */
+export async function renderApp({ platform = createFakePlatform(), stories = [], settings = null, url = "/" } = {}) {
+  if (stories.length > 0 || settings !== null) {
+    const services = await launchServices(platform);
+    for (const story of stories) {
+      await storeStory(platform, services, story);
+    }
+    await services.settingsRepository.updateSettings(settings ?? {});
+  }
+  await launchApp(platform, url);
+
+  return {
+    platform,
+    user: userEvent.setup(),
+    async restartApp() {
+      screen.unmount();
+      await launchApp(platform, "/");
+    },
+  };
+}
+
+export function getButton(name) {
+  return screen.getByRole("button", { name });
+}
+
+/** Presses each button in turn. It waits for a button to appear, as it does after a sheet has closed. */
+export async function pressButtons(user, ...names) {
+  for (const name of names) {
+    await user.press(await screen.findByRole("button", { name }));
+    await advanceTime();
+  }
+}
