@@ -1,0 +1,14 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { MessageScreen } from "@/components/ui/message-screen";
+
+export default function NotFoundRoute(): ReactNode {
+  return (
+    <MessageScreen
+      icon="help"
+      title="This link does not open anything"
+      message="Your stories are on the Home screen."
+      action={{ label: "Home", icon: "home", onPress: () => router.dismissTo("/") }}
+    />
+  );
+}

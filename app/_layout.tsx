@@ -1,0 +1,18 @@
+import "@/globals.css";
+import { Stack } from "expo-router";
+import type { ReactNode } from "react";
+import { useReducedMotion } from "react-native-reanimated";
+import { AppProviders } from "@/components/shell/app-providers";
+
+/** Keeps Home below any screen that a file opens, so that Back always has a target. */
+export const unstable_settings = { anchor: "index" };
+
+export default function RootLayout(): ReactNode {
+  const isMotionReduced = useReducedMotion();
+
+  return (
+    <AppProviders>
+      <Stack screenOptions={{ headerShown: false, animation: isMotionReduced ? "none" : "default" }} />
+    </AppProviders>
+  );
+}

@@ -1,0 +1,73 @@
+import { router } from "expo-router";
+import { useDialogs } from "@/components/ui/use-dialogs";
+import type { Story } from "@/domain/story";
+import { useServices } from "@/store/services";
+import { useSupporterConfirmation } from "./use-supporter-confirmation";
+
+interface EditorEntry {
+  startNewStory(): Promise<void>;
+  /** Asks for confirmation first. */
+  editStory(story: Story): Promise<void>;
+  continueDraft(): Promise<void>;
+  /**
+   * Call it before anything that would overwrite the draft or remove its files. With unsaved changes, it asks whether
+   * to continue or discard them. Resolves with true when no draft is left.
+   */
+  resolveDraftConflict(): Promise<boolean>;
+}
+
+/** Every way into the story editor. */
+export function useEditorEntry(): EditorEntry {
+  const { draftRepository, storyEditor } = useServices();
+  const { confirmAction } = useDialogs();
+  const confirmSupporterAction = useSupporterConfirmation();
+
+  async function continueDraft(): Promise<void> {
+    router.push("/editor");
+  }
+
+  async function resolveDraftConflict(): Promise<boolean> {
+    if (storyEditor.hasUnsavedChanges()) {
+      const shouldDiscard = await confirmAction({
+        icon: "delete",
+        title: "A story is not saved",
+        message: draftRepository.draft.getValue()?.title.trim() || undefined,
+        confirmLabel: "Discard it",
+        cancelLabel: "Continue it",
+        cancelIcon: "edit",
+        isDestructive: true,
+      });
+      if (shouldDiscard === false) {
+        await continueDraft();
+      }
+      if (!shouldDiscard) {
+        return false;
+      }
+    }
+    await storyEditor.discardDraft();
+    return true;
+  }
+
+  async function openEditor(story?: Story): Promise<void> {
+    if (await resolveDraftConflict()) {
+      storyEditor.openDraft(story);
+      router.push("/editor");
+    }
+  }
+
+  async function editStory(story: Story): Promise<void> {
+    if (
+      await confirmSupporterAction({
+        icon: "edit",
+        title: "Edit this story?",
+        message: story.title,
+        confirmLabel: "Edit",
+        cancelLabel: "Not now",
+      })
+    ) {
+      await openEditor(story);
+    }
+  }
+
+  return { startNewStory: () => openEditor(), editStory, continueDraft, resolveDraftConflict };
+}
