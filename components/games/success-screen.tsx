@@ -1,0 +1,41 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { Button } from "@/components/ui/button";
+import { ButtonRow } from "@/components/ui/button-row";
+import { Screen } from "@/components/ui/screen";
+import type { ItemContent } from "@/domain/story";
+import { StorySequenceGrid } from "./story-sequence-grid";
+import { SuccessMessage } from "./success-message";
+
+interface SuccessScreenProps {
+  /** One short sentence below "Well done". */
+  message: string;
+  storyId: string;
+  /** The round's pictures, in the story's order. */
+  items: readonly ItemContent[];
+  onPlayAgain: () => void;
+}
+
+export function SuccessScreen({ message, storyId, items, onPlayAgain }: SuccessScreenProps): ReactNode {
+  return (
+    <Screen
+      header={<SuccessMessage message={message} />}
+      footer={
+        <>
+          <Button label="Play again" icon="repeat" variant="primary" filtersRepeatedTaps onPress={onPlayAgain} />
+          <ButtonRow>
+            <Button
+              label="View story"
+              icon="story"
+              className="grow"
+              onPress={() => router.push({ pathname: "/story/[storyId]", params: { storyId } })}
+            />
+            <Button label="Home" icon="home" className="grow" onPress={() => router.dismissTo("/")} />
+          </ButtonRow>
+        </>
+      }
+    >
+      <StorySequenceGrid items={items} />
+    </Screen>
+  );
+}

@@ -1,0 +1,34 @@
+import { cva } from "class-variance-authority";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { AppText } from "@/components/ui/app-text";
+import { Icon } from "@/components/ui/icon";
+import type { IconName } from "@/components/ui/icon-glyphs";
+
+export type TileTone = "primary" | "correct" | "destructive" | "warning";
+
+const getBadgeClassName = cva("max-w-full flex-row items-center gap-0.5 rounded-full py-0.5 pr-2 pl-1", {
+  variants: {
+    tone: { primary: "bg-primary", correct: "bg-correct", destructive: "bg-destructive", warning: "bg-warning" },
+  },
+});
+
+export interface TileBadgeProps {
+  icon: IconName;
+  label: string;
+  tone: TileTone;
+}
+
+/** An icon and a word in the bottom right corner of a picture. The tile's accessible name repeats the word. */
+export function TileBadge({ icon, label, tone }: TileBadgeProps): ReactNode {
+  return (
+    <View aria-hidden className="absolute inset-x-0.5 bottom-0.5 items-end">
+      <View className={getBadgeClassName({ tone })}>
+        <Icon name={icon} size={18} color="on-accent" />
+        <AppText variant="label" color="on-accent" className="shrink" numberOfLines={1} adjustsFontSizeToFit>
+          {label}
+        </AppText>
+      </View>
+    </View>
+  );
+}

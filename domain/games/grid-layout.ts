@@ -1,0 +1,82 @@
+export const GRID_GAP = 10;
+
+/** A photograph is cropped to fill its tile, so a tile's shape stays near the usual 4:3. */
+const MIN_ASPECT_RATIO = 1;
+const MAX_ASPECT_RATIO = 1.5;
+const SCROLLING_ASPECT_RATIO = 4 / 3;
+
+/** All lengths are in dp. */
+export interface GridConstraints {
+  tileCount: number;
+  width: number;
+  height: number;
+  minTileWidth: number;
+  /** The height below each image. */
+  captionHeight: number;
+}
+
+export interface GridLayout {
+  tileWidth: number;
+  imageHeight: number;
+  captionHeight: number;
+  gridWidth: number;
+  /** Exceeds the available height when the grid has to scroll. */
+  gridHeight: number;
+}
+
+function getCellLength(totalLength: number, cellCount: number): number {
+  return Math.floor((totalLength - GRID_GAP * (cellCount - 1)) / cellCount);
+}
+
+function getTotalLength(cellLength: number, cellCount: number): number {
+  return cellLength * cellCount + GRID_GAP * (cellCount - 1);
+}
+
+function createLayout(
+  { tileCount, captionHeight }: GridConstraints,
+  columnCount: number,
+  tileWidth: number,
+  imageHeight: number,
+): GridLayout {
+  return {
+    tileWidth,
+    imageHeight,
+    captionHeight,
+    gridWidth: getTotalLength(tileWidth, columnCount),
+    gridHeight: getTotalLength(imageHeight + captionHeight, Math.ceil(tileCount / columnCount)),
+  };
+}
+
+export function getImageArea({ tileWidth, imageHeight }: GridLayout): number {
+  return tileWidth * imageHeight;
+}
+
+/** Returns the layout with the largest images that shows every tile, or null when they would be too narrow. */
+export function findFittingLayout(constraints: GridConstraints): GridLayout | null {
+  const { tileCount, width, height, minTileWidth, captionHeight } = constraints;
+  let bestLayout: GridLayout | null = null;
+  for (let columnCount = 1; columnCount <= tileCount; columnCount += 1) {
+    const maxWidth = getCellLength(width, columnCount);
+    const maxHeight = getCellLength(height, Math.ceil(tileCount / columnCount)) - captionHeight;
+    const tileWidth = Math.min(maxWidth, Math.floor(maxHeight * MAX_ASPECT_RATIO));
+    const imageHeight = Math.min(maxHeight, Math.floor(maxWidth / MIN_ASPECT_RATIO));
+    const layout = createLayout(constraints, columnCount, tileWidth, imageHeight);
+    if (tileWidth >= minTileWidth && (bestLayout === null || getImageArea(layout) > getImageArea(bestLayout))) {
+      bestLayout = layout;
+    }
+  }
+  return bestLayout;
+}
+
+/** Fills the width with as many columns as `minTileWidth` allows, whatever height that takes. */
+export function createScrollingLayout(constraints: GridConstraints): GridLayout {
+  const { tileCount, width, minTileWidth } = constraints;
+  const maxColumnCount = Math.max(1, Math.floor((width + GRID_GAP) / (minTileWidth + GRID_GAP)));
+  const tileWidth = getCellLength(width, maxColumnCount);
+  const imageHeight = Math.round(tileWidth / SCROLLING_ASPECT_RATIO);
+  return createLayout(constraints, Math.min(maxColumnCount, tileCount), tileWidth, imageHeight);
+}
+
+export function computeGridLayout(constraints: GridConstraints): GridLayout {
+  return findFittingLayout(constraints) ?? createScrollingLayout(constraints);
+}
