@@ -12,6 +12,8 @@ interface ActivityScreenProps {
   spokenInstruction?: string;
   /** Text below the instruction. */
   detail?: ReactNode;
+  /** Buttons of size "pill", beside Back. */
+  headerActions?: ReactNode;
   footer: ReactNode;
   /** Fills the remaining space and sets its own 16 dp margins. */
   children: ReactNode;
@@ -22,10 +24,12 @@ export function ActivityScreen({
   instruction,
   spokenInstruction,
   detail,
+  headerActions,
   footer,
   children,
 }: ActivityScreenProps): ReactNode {
   const { isNarrow } = useWindowClass();
+  const isInstructionBesideBack = isNarrow && headerActions === undefined;
   const instructionButton = (
     <SpokenInstruction instruction={instruction} spokenText={spokenInstruction ?? instruction} />
   );
@@ -34,9 +38,11 @@ export function ActivityScreen({
     <Screen
       header={
         <View>
-          <ScreenHeader>{isNarrow && <View className="flex-1">{instructionButton}</View>}</ScreenHeader>
+          <ScreenHeader>
+            {isInstructionBesideBack ? <View className="flex-1">{instructionButton}</View> : headerActions}
+          </ScreenHeader>
           <View className="-mt-1.5 px-4">
-            {!isNarrow && instructionButton}
+            {!isInstructionBesideBack && instructionButton}
             {detail !== undefined && (
               <AppText variant={isNarrow ? "detail" : "body"} color="muted">
                 {detail}
