@@ -1,0 +1,34 @@
+import { listCaptionWords } from "@/domain/caption";
+import { hasSound, type Story, type StoryItem } from "@/domain/story";
+
+const MAX_CHOICE_COUNT = 4;
+
+/** Captions that differ only in case, spacing or punctuation sound the same. */
+function normalizeCaption(caption: string): string {
+  return listCaptionWords(caption.normalize().toLowerCase()).join(" ") || caption.trim();
+}
+
+function areDistinguishable(firstItem: StoryItem, secondItem: StoryItem): boolean {
+  const firstCaption = normalizeCaption(firstItem.caption);
+  const haveSameCaption = firstCaption !== "" && firstCaption === normalizeCaption(secondItem.caption);
+  return !haveSameCaption && firstItem.sourceImageId !== secondItem.sourceImageId;
+}
+
+/** Whether `item` has a sound, and `story` has a picture that is clearly not the answer to it. */
+export function isListenTarget(item: StoryItem, story: Story): boolean {
+  return hasSound(item) && story.items.some((otherItem) => areDistinguishable(item, otherItem));
+}
+
+/** Returns `targetItem`, then the first `candidateItems` that share no caption or image with an earlier choice. */
+export function selectChoices(targetItem: StoryItem, candidateItems: readonly StoryItem[]): StoryItem[] {
+  const choices = [targetItem];
+  for (const candidateItem of candidateItems) {
+    if (choices.every((choice) => areDistinguishable(choice, candidateItem))) {
+      choices.push(candidateItem);
+    }
+    if (choices.length === MAX_CHOICE_COUNT) {
+      break;
+    }
+  }
+  return choices;
+}
