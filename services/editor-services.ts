@@ -1,0 +1,31 @@
+import type { AppPlatform } from "@/platform/app-platform";
+import { createDraftTasks, type DraftTasks } from "./draft-tasks";
+import { createItemMediaEditor, type ItemMediaEditor } from "./item-media-editor";
+import { createPhotoBatchImporter, type PhotoBatchImporter } from "./photo-batch-importer";
+import { createPhotoPicker, type PhotoPicker } from "./photo-picker";
+import type { PictureImporter } from "./picture-importer";
+import type { StorageServices } from "./storage-services";
+
+/** The services that bring photos and recordings into the draft. */
+export interface EditorServices {
+  draftTasks: DraftTasks;
+  itemMediaEditor: ItemMediaEditor;
+  photoBatchImporter: PhotoBatchImporter;
+  photoPicker: PhotoPicker;
+}
+
+export function createEditorServices(
+  platform: AppPlatform,
+  storageServices: StorageServices,
+  pictureImporter: PictureImporter,
+): EditorServices {
+  const { fileStore, imagePicker } = platform;
+  const { mediaStore } = storageServices;
+  const draftTasks = createDraftTasks(storageServices);
+  return {
+    draftTasks,
+    itemMediaEditor: createItemMediaEditor({ draftTasks, fileStore, mediaStore, pictureImporter }),
+    photoBatchImporter: createPhotoBatchImporter(platform, pictureImporter, draftTasks),
+    photoPicker: createPhotoPicker(imagePicker, storageServices),
+  };
+}

@@ -1,0 +1,56 @@
+import { getItemIndex, updateItem } from "@/domain/draft";
+import type { FileStore } from "@/platform/file-store";
+import { getFileExtension } from "@/utils/get-file-extension";
+import { ignoreError } from "@/utils/ignore-error";
+import type { DraftTasks } from "./draft-tasks";
+import type { MediaStore } from "./media-store";
+import type { PictureImporter } from "./picture-importer";
+
+/** Changes the files of one draft item. After a rejection the item is unchanged. */
+export interface ItemMediaEditor {
+  /** Turns the item's picture, whose media URI is `imageUri`, 90 degrees clockwise. */
+  rotatePicture(itemId: string, imageUri: string): Promise<void>;
+  /** Call it when the recording starts, so that Save waits for its end. A null result keeps the earlier recording. */
+  attachRecording(itemId: string, recording: Promise<{ fileUri: string; durationMs: number } | null>): Promise<void>;
+}
+
+interface ItemMediaEditorDependencies {
+  draftTasks: DraftTasks;
+  fileStore: FileStore;
+  mediaStore: MediaStore;
+  pictureImporter: PictureImporter;
+}
+
+export function createItemMediaEditor(dependencies: ItemMediaEditorDependencies): ItemMediaEditor {
+  const { draftTasks, fileStore, mediaStore, pictureImporter } = dependencies;
+
+  async function storeAudio(fileUri: string): Promise<string> {
+    try {
+      return await mediaStore.addFile(fileUri, getFileExtension(fileUri));
+    } catch (error) {
+      await fileStore.deleteFile(fileUri).catch(ignoreError);
+      throw error;
+    }
+  }
+
+  return {
+    rotatePicture: (itemId, imageUri) =>
+      draftTasks.runTask(async ({ attachMedia }) => {
+        const image = await pictureImporter.rotateImage(imageUri);
+        await attachMedia(image.imageUri, (draft) => {
+          const isPictureUnchanged = draft.items[getItemIndex(draft, itemId)]?.imageUri === imageUri;
+          return isPictureUnchanged ? updateItem(draft, itemId, image) : draft;
+        });
+      }),
+    attachRecording: (itemId, recording) =>
+      draftTasks.runTask(async ({ attachMedia }) => {
+        const audio = await recording;
+        if (audio === null) {
+          return;
+        }
+        const audioUri = await storeAudio(audio.fileUri);
+        const audioDurationMs = Math.round(audio.durationMs);
+        await attachMedia(audioUri, (draft) => updateItem(draft, itemId, { audioUri, audioDurationMs }));
+      }),
+  };
+}
