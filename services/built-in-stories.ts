@@ -15,9 +15,11 @@ const BUILT_IN_DIRECTORY = "built-in/";
 const installationSchema = z.object({ installedAt: z.iso.datetime() });
 
 interface BuiltInStoryInstaller {
-  isInstalled(): Promise<boolean>;
-  /** Idempotent: ids and file names are fixed, and the flag that isInstalled reads is written last. */
+  /** Idempotent, since ids and file names are fixed. It also restores a missing picture. */
   installStories(): Promise<void>;
+  hasMissingPicture(): Promise<boolean>;
+  readFlag(): Promise<boolean>;
+  writeFlag(): Promise<void>;
 }
 
 export function createBuiltInStoryInstaller(
@@ -53,11 +55,11 @@ export function createBuiltInStoryInstaller(
   }
 
   return {
-    isInstalled: async () => (await flagStore.readRecord()).value !== null,
     async installStories() {
       const entries: BuiltInStoryEntry[] = JSON.parse(await bundledAssets.readAssetText(STORY_INDEX_ASSET_NAME));
       const installedAt = new Date().toISOString();
-      for (const { id, title, items: itemEntries } of entries) {
+      const unreadableIds = storyRepository.listUnreadableStoryIds();
+      for (const { id, title, items: itemEntries } of entries.filter((entry) => !unreadableIds.includes(entry.id))) {
         const items: ItemContent[] = [];
         for (const [index, itemEntry] of itemEntries.entries()) {
           items.push(await installItem(`${id}-${index + 1}`, itemEntry));
@@ -71,7 +73,18 @@ export function createBuiltInStoryInstaller(
           items: createStoryItems(id, items),
         });
       }
-      await flagStore.writeRecord({ installedAt });
     },
+    async hasMissingPicture() {
+      const items = storyRepository.stories.getValue().flatMap((story) => (story.isBuiltIn ? story.items : []));
+      const sizes = await Promise.all(
+        items.map((item) => fileStore.getFileSize(fileStore.documentDirectoryUri + item.imageUri)),
+      );
+      return sizes.includes(null);
+    },
+    async readFlag() {
+      const { value, isUnreadable } = await flagStore.readRecord();
+      return value !== null || isUnreadable;
+    },
+    writeFlag: () => flagStore.writeRecord({ installedAt: new Date().toISOString() }),
   };
 }

@@ -43,6 +43,10 @@ export function createStartUp(dependencies: StartUpDependencies): StartUp {
     isDraftUnreadable: false,
     unreadableStoryCount: 0,
   });
+  /** True when the built-in stories' flag is absent: at the first launch, and after the system reset the store. */
+  let isStoreNew = true;
+  /** False when a record that can reference media is unreadable. */
+  let areAllReferencesKnown = false;
 
   function updateState(changes: Partial<StartUpState>): void {
     state.setValue({ ...state.getValue(), ...changes });
@@ -53,48 +57,52 @@ export function createStartUp(dependencies: StartUpDependencies): StartUp {
     return new Set([...storyMediaUris, ...draftRepository.listReferencedMediaUris()]);
   }
 
-  // Without the installation flag, the key-value store is new or was reset. Media found then has lost its records,
-  // and is moved out of the clean-up's reach before the flag is written.
-  async function installBuiltInStories(): Promise<void> {
-    await mediaStore.recoverUnreferencedMedia(getReferencedMediaUris());
-    await installer.installStories();
-    updateState({ areBuiltInStoriesInstalled: true });
-  }
-
-  /** Returns whether every record that can reference media was read. */
-  async function loadRecords(): Promise<boolean> {
-    const [areBuiltInStoriesInstalled, settingsResult, draftResult, hasUnreadableDraftCopy] = await Promise.all([
-      installer.isInstalled(),
+  async function loadRecords(): Promise<void> {
+    const [isFlagStored, settingsResult, draftResult, hasUnreadableDraftCopy] = await Promise.all([
+      installer.readFlag(),
       settingsRepository.loadSettings(),
       draftRepository.loadDraft(),
       draftRepository.hasUnreadableCopy(),
       storyRepository.loadStories(),
     ]);
     const unreadableStoryCount = storyRepository.listUnreadableStoryIds().length;
+    isStoreNew = !isFlagStored;
+    areAllReferencesKnown = unreadableStoryCount === 0 && !draftResult.isUnreadable && !hasUnreadableDraftCopy;
     updateState({
-      areBuiltInStoriesInstalled,
+      areBuiltInStoriesInstalled: isFlagStored && !(await installer.hasMissingPicture()),
       areSettingsUnreadable: settingsResult.isUnreadable,
       isDraftUnreadable: draftResult.isUnreadable,
       unreadableStoryCount,
     });
-    return unreadableStoryCount === 0 && !draftResult.isUnreadable && !hasUnreadableDraftCopy;
+  }
+
+  async function installBuiltInStories(): Promise<void> {
+    if (isStoreNew && areAllReferencesKnown) {
+      // Media beside a new store has lost its records. The flag enables the clean-up, so it is written last.
+      await mediaStore.recoverUnreferencedMedia(getReferencedMediaUris());
+      await installer.installStories();
+      await installer.writeFlag();
+    } else {
+      await installer.installStories();
+    }
+    updateState({ areBuiltInStoriesInstalled: true });
   }
 
   async function loadApp(): Promise<void> {
     updateState({ status: "loading" });
     try {
-      const [areAllRecordsRead] = await Promise.all([loadRecords(), deleteTemporaryFiles(platform).catch(ignoreError)]);
-      const wasStoreIntact = state.getValue().areBuiltInStoriesInstalled;
-      if (!wasStoreIntact) {
-        // Home reports a failure through areBuiltInStoriesInstalled.
-        await installBuiltInStories().catch(ignoreError);
-      }
-      updateState({ status: "ready" });
-      if (wasStoreIntact && areAllRecordsRead) {
-        await mediaStore.deleteUnreferencedMedia(getReferencedMediaUris());
-      }
+      await Promise.all([loadRecords(), deleteTemporaryFiles(platform).catch(ignoreError)]);
     } catch {
       updateState({ status: "failed" });
+      return;
+    }
+    if (!state.getValue().areBuiltInStoriesInstalled) {
+      // Home reports a failure through areBuiltInStoriesInstalled.
+      await installBuiltInStories().catch(ignoreError);
+    }
+    updateState({ status: "ready" });
+    if (!isStoreNew && areAllReferencesKnown) {
+      await mediaStore.deleteUnreferencedMedia(getReferencedMediaUris());
     }
   }
 

@@ -6,6 +6,8 @@ import { useServices } from "@/store/services";
 import { useObservable } from "@/store/use-observable";
 import { formatCount } from "@/utils/format-count";
 import { DraftNotice } from "./draft-notice";
+import { RecoveredPicturesNotice } from "./recovered-pictures-notice";
+import { UnreadableRecordNotice } from "./unreadable-record-notice";
 
 /** Reports what start-up found: an unfinished draft, and anything that could not be read or installed. */
 export function HomeNotices(): ReactNode {
@@ -16,6 +18,7 @@ export function HomeNotices(): ReactNode {
   return (
     <>
       <DraftNotice />
+      <RecoveredPicturesNotice />
       {!state.areBuiltInStoriesInstalled && (
         <Notice icon="warning" title="The ready-made stories were not added" message={STORAGE_FULL_ADVICE}>
           <Button
@@ -29,22 +32,19 @@ export function HomeNotices(): ReactNode {
         </Notice>
       )}
       {state.unreadableStoryCount > 0 && (
-        <Notice
-          icon="warning"
+        <UnreadableRecordNotice
           title={`${formatCount(state.unreadableStoryCount, "story", "stories")} did not open`}
           message="Nothing has been deleted. Try updating the app, or restore a backup in Settings."
         />
       )}
       {state.isDraftUnreadable && (
-        <Notice
-          icon="warning"
+        <UnreadableRecordNotice
           title="An unfinished story did not open"
           message="Your saved stories are not affected."
         />
       )}
       {state.areSettingsUnreadable && (
-        <Notice
-          icon="warning"
+        <UnreadableRecordNotice
           title="Your settings did not open"
           message="The app started with its standard settings."
         />

@@ -60,6 +60,16 @@ describe("an unreadable story record", () => {
     expect(await listStoredMediaUris(platform)).toEqual(listMediaUris(story.items).sort());
   });
 
+  test("keeps its media in place when the built-in flag is also lost", async () => {
+    const { platform, story } = await createPhoneWithStory();
+    platform.keyValueStore.values.clear();
+    platform.keyValueStore.values.set(`story:${story.id}`, "{");
+
+    await launchServices(platform);
+
+    expect(await listStoredMediaUris(platform)).toEqual(listMediaUris(story.items).sort());
+  });
+
   test("is never overwritten", async () => {
     const { platform, story } = await createPhoneWithStory();
     platform.keyValueStore.values.set(`story:${story.id}`, "{");
@@ -109,4 +119,15 @@ test("finds all media after the document directory's path changes", async () => 
 
   const mediaUris = listMediaUris(storyRepository.getStory(story.id).items);
   expect(await Promise.all(mediaUris.map(mediaStore.hasMedia))).toEqual([true, true, true]);
+});
+
+test("restores a missing built-in picture", async () => {
+  const platform = createFakePlatform();
+  const { mediaStore, storyRepository } = await launchServices(platform);
+  const { imageUri } = storyRepository.getStory("cake").items[2];
+  await mediaStore.deleteMedia([imageUri]);
+
+  await launchServices(platform);
+
+  expect(await mediaStore.hasMedia(imageUri)).toBe(true);
 });
