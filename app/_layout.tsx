@@ -1,8 +1,9 @@
 import "@/globals.css";
-import { Stack } from "expo-router";
+import { type ErrorBoundaryProps, Stack } from "expo-router";
 import type { ReactNode } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 import { AppProviders } from "@/components/shell/app-providers";
+import { RecoveryScreen } from "@/components/shell/recovery-screen";
 
 /** Keeps Home below any screen that a file opens, so that Back always has a target. */
 export const unstable_settings = { anchor: "index" };
@@ -13,6 +14,15 @@ export default function RootLayout(): ReactNode {
   return (
     <AppProviders>
       <Stack screenOptions={{ headerShown: false, animation: isMotionReduced ? "none" : "default" }} />
+    </AppProviders>
+  );
+}
+
+/** Replaces RootLayout after a render error in any screen. */
+export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactNode {
+  return (
+    <AppProviders>
+      <RecoveryScreen onRecover={retry} />
     </AppProviders>
   );
 }

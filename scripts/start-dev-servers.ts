@@ -2,8 +2,8 @@ import concurrently from "concurrently";
 
 const METRO_PORT = 8081;
 const PREVIEW_PORT = 8082;
-/** Arguments after `npm run dev --`, such as --localhost, go to the phone's Metro server. */
-const metroArguments = process.argv.slice(2).join(" ");
+/** A phone reaches Metro over the local network, which CI and an offline machine do not have. */
+const hostOption = process.env.CI || process.env.EXPO_OFFLINE ? "--localhost" : "--lan";
 
 console.log(`
 And Then
@@ -15,7 +15,7 @@ And Then
 
 const { result } = concurrently(
   [
-    { name: "phone", command: `expo start --dev-client --port ${METRO_PORT} ${metroArguments}` },
+    { name: "phone", command: `expo start --dev-client --port ${METRO_PORT} ${hostOption}` },
     { name: "preview", command: `expo start dev --localhost --port ${PREVIEW_PORT}` },
   ].map((command) => ({
     ...command,

@@ -4,8 +4,8 @@ import { View } from "react-native";
 import { StoryImage } from "@/components/story/story-image";
 import { AppText } from "@/components/ui/app-text";
 import { BasePressable } from "@/components/ui/base-pressable";
-import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
+import { Icon } from "@/components/ui/icon";
 import type { Story } from "@/domain/story";
 import { formatCount } from "@/utils/format-count";
 import { useStoryActions } from "./use-story-actions";
@@ -35,20 +35,20 @@ export function StoryCard({ story, coverAspectRatio }: StoryCardProps): ReactNod
           {story.title}
         </AppText>
       </BasePressable>
-      <View className="flex-row flex-wrap items-center justify-between pl-3">
-        <AppText variant="detail" color="muted">
+      <View className="flex-row items-center justify-between pl-3">
+        <AppText variant="detail" color="muted" className="shrink">
           {formatCount(story.items.length, "picture")}
         </AppText>
-        <Button
-          label="More"
-          accessibleName={`More: ${story.title}`}
-          icon="more"
-          variant="plain"
-          size="small"
-          contentColor="primary"
-          className="gap-0 pr-2.5 pl-0"
+        <BasePressable
+          label={`More: ${story.title}`}
+          className="min-h-12 flex-row items-center pr-2.5"
           onPress={() => openStoryActions(story)}
-        />
+        >
+          <Icon name="more" size={20} color="primary" />
+          <AppText variant="smallLabel" color="primary">
+            More
+          </AppText>
+        </BasePressable>
       </View>
     </Card>
   );

@@ -68,7 +68,9 @@ export function StoryGrid({ header }: { header: ReactNode }): ReactNode {
 
   return (
     <View className="flex-1" onLayout={onLayout}>
+      {/* FlashList keeps row heights from the previous column count unless it is remounted. */}
       <FlashList
+        key={columnCount}
         ref={listRef}
         data={entries}
         numColumns={columnCount}

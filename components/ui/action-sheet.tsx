@@ -103,16 +103,18 @@ export function ActionSheet<Value>({ title, illustration, actions, onClose }: Ac
                 {title}
               </AppText>
             </View>
-            {actions.map(({ value, label, icon, isDestructive }) => (
-              <Button
-                key={label}
-                label={label}
-                icon={icon}
-                contentColor={isDestructive ? "destructive" : undefined}
-                className="justify-start gap-3.5 px-5"
-                onPress={() => closeSheet(value)}
-              />
-            ))}
+            <View className="flex-row flex-wrap gap-2">
+              {actions.map(({ value, label, icon, isDestructive }) => (
+                <Button
+                  key={label}
+                  label={label}
+                  icon={icon}
+                  contentColor={isDestructive ? "destructive" : undefined}
+                  className="grow basis-56 justify-start gap-3.5 px-5"
+                  onPress={() => closeSheet(value)}
+                />
+              ))}
+            </View>
             <Button label="Close" icon="close" variant="plain" size="medium" onPress={() => closeSheet(null)} />
           </View>
         </ScrollView>

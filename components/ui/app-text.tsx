@@ -14,6 +14,7 @@ const TEXT_VARIANTS = {
   heading: { fontSize: 26, lineHeightRatio: 1.25, fontFamily: BOLD_FONT_FAMILY },
   subheading: { fontSize: 21, lineHeightRatio: 1.3, fontFamily: BOLD_FONT_FAMILY },
   label: { fontSize: 18, lineHeightRatio: 1.3, fontFamily: BOLD_FONT_FAMILY },
+  smallLabel: { fontSize: 17, lineHeightRatio: 1.3, fontFamily: BOLD_FONT_FAMILY },
   body: { fontSize: 20, lineHeightRatio: 1.35, fontFamily: REGULAR_FONT_FAMILY },
   detail: { fontSize: 17, lineHeightRatio: 1.35, fontFamily: REGULAR_FONT_FAMILY },
 };

@@ -1,6 +1,8 @@
 import type { ReactNode } from "react";
+import { useWindowClass } from "@/hooks/use-window-class";
 import { ActionSheet, type ActionSheetOptions } from "./action-sheet";
 import { Button } from "./button";
+import { ButtonRow } from "./button-row";
 import { Dialog } from "./dialog";
 import { IconChip } from "./icon-chip";
 import type { IconName } from "./icon-glyphs";
@@ -29,6 +31,7 @@ interface Dialogs {
 
 export function useDialogs(): Dialogs {
   const showOverlay = useOverlay();
+  const buttonClassName = useWindowClass().hasSideColumn ? "grow" : "w-full";
 
   function confirmAction(options: ConfirmationOptions): Promise<boolean | null> {
     const { icon, illustration, title, message, confirmLabel, cancelLabel, cancelIcon, isDestructive } = options;
@@ -40,8 +43,22 @@ export function useDialogs(): Dialogs {
         message={message}
         onDismiss={() => close(null)}
       >
-        <Button label={confirmLabel} icon={icon} contentColor={tone} onPress={() => close(true)} />
-        <Button label={cancelLabel} icon={cancelIcon ?? "close"} variant="primary" onPress={() => close(false)} />
+        <ButtonRow>
+          <Button
+            label={confirmLabel}
+            icon={icon}
+            contentColor={tone}
+            className={buttonClassName}
+            onPress={() => close(true)}
+          />
+          <Button
+            label={cancelLabel}
+            icon={cancelIcon ?? "close"}
+            variant="primary"
+            className={buttonClassName}
+            onPress={() => close(false)}
+          />
+        </ButtonRow>
       </Dialog>
     ));
   }
