@@ -7,6 +7,9 @@ const transformedPackages = [
   "uniwind",
   "@shopify/flash-list",
   "@gorhom",
+  "double-metaphone",
+  "p-map",
+  "unzipit",
 ];
 
 const sharedConfig = {

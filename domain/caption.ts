@@ -1,5 +1,5 @@
 /** Letters, marks and digits, joined by inner apostrophes or hyphens: "don't", "T-shirt". */
-const WORD_PATTERN = /[\p{L}\p{N}][\p{L}\p{M}\p{N}]*(?:['’-][\p{L}\p{M}\p{N}]+)*/gu;
+export const WORD_PATTERN = /[\p{L}\p{N}][\p{L}\p{M}\p{N}]*(?:['’-][\p{L}\p{M}\p{N}]+)*/gu;
 
 interface CaptionParts {
   textBefore: string;

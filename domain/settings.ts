@@ -15,6 +15,10 @@ export const settingsSchema = z.object({
   frameColor: hexColorSchema,
   textColor: hexColorSchema,
   showCaptionsInGames: z.boolean(),
+  /** The number of pictures in "Listen and choose". */
+  listenChoiceCount: z.literal([2, 3, 4]),
+  /** The cue with which "Tell the story" starts each picture. */
+  tellLevel: z.enum(["picture", "word", "sentence"]),
   speakOnPageTurn: z.boolean(),
   speechRate: z.enum(["slow", "normal", "fast"]),
   /** Null selects the phone's default voice. */
@@ -38,6 +42,8 @@ export const DEFAULT_SETTINGS: Settings = {
   frameColor: FRAME_PALETTE.Blue,
   textColor: TEXT_PALETTE.Black,
   showCaptionsInGames: false,
+  listenChoiceCount: 3,
+  tellLevel: "picture",
   speakOnPageTurn: false,
   speechRate: "normal",
   voiceId: null,

@@ -1,11 +1,12 @@
 import type { AppPlatform } from "@/platform/app-platform";
+import { createEditorServices, type EditorServices } from "./editor-services";
 import { createPictureImporter, type PictureImporter } from "./picture-importer";
 import { createPlaybackService, type PlaybackService } from "./playback-service";
 import { createRecordingService, type RecordingService } from "./recording-service";
 import { createStorageServices, type StorageServices } from "./storage-services";
 import { createTapFilter, type TapFilter } from "./tap-filter";
 
-export interface AppServices extends StorageServices {
+export interface AppServices extends StorageServices, EditorServices {
   platform: AppPlatform;
   pictureImporter: PictureImporter;
   playbackService: PlaybackService;
@@ -18,10 +19,12 @@ export function createAppServices(platform: AppPlatform): AppServices {
   const storageServices = createStorageServices(platform);
   const { settings } = storageServices.settingsRepository;
   const playbackService = createPlaybackService(platform, settings);
+  const pictureImporter = createPictureImporter(platform, storageServices.mediaStore);
   return {
     ...storageServices,
+    ...createEditorServices(platform, storageServices, pictureImporter),
     platform,
-    pictureImporter: createPictureImporter(platform, storageServices.mediaStore),
+    pictureImporter,
     playbackService,
     recordingService: createRecordingService(platform, playbackService),
     tapFilter: createTapFilter(settings),

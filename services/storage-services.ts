@@ -1,5 +1,6 @@
 import type { AppPlatform } from "@/platform/app-platform";
 import { createDraftRepository, type DraftRepository } from "./draft-repository";
+import { createHistoryRepository, type HistoryRepository } from "./history-repository";
 import { createMediaStore, type MediaStore } from "./media-store";
 import { createSettingsRepository, type SettingsRepository } from "./settings-repository";
 import { createStartUp, type StartUp } from "./start-up";
@@ -9,6 +10,7 @@ import { createStoryRepository, type StoryRepository } from "./story-repository"
 
 export interface StorageServices {
   draftRepository: DraftRepository;
+  historyRepository: HistoryRepository;
   mediaStore: MediaStore;
   settingsRepository: SettingsRepository;
   startUp: StartUp;
@@ -23,8 +25,24 @@ export function createStorageServices(platform: AppPlatform): StorageServices {
   const draftRepository = createDraftRepository(keyValueStore);
   const settingsRepository = createSettingsRepository(keyValueStore);
   const storyRepository = createStoryRepository(keyValueStore);
-  const storyLibrary = createStoryLibrary({ storyRepository, draftRepository, mediaStore, cryptoProvider });
+  const historyRepository = createHistoryRepository(keyValueStore, storyRepository);
+  const storyLibrary = createStoryLibrary({
+    storyRepository,
+    draftRepository,
+    historyRepository,
+    mediaStore,
+    cryptoProvider,
+  });
   const storyEditor = createStoryEditor({ draftRepository, storyRepository, storyLibrary, cryptoProvider });
   const startUp = createStartUp({ platform, settingsRepository, storyRepository, draftRepository, mediaStore });
-  return { draftRepository, mediaStore, settingsRepository, startUp, storyEditor, storyLibrary, storyRepository };
+  return {
+    draftRepository,
+    historyRepository,
+    mediaStore,
+    settingsRepository,
+    startUp,
+    storyEditor,
+    storyLibrary,
+    storyRepository,
+  };
 }

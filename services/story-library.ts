@@ -1,7 +1,9 @@
 import { createCopyTitle, createStoryItems, type ItemContent, listMediaUris, type Story } from "@/domain/story";
 import type { CryptoProvider } from "@/platform/crypto-provider";
+import { ignoreError } from "@/utils/ignore-error";
 import { createObservable, type Observable } from "@/utils/observable";
 import type { DraftRepository } from "./draft-repository";
+import type { HistoryRepository } from "./history-repository";
 import type { MediaStore } from "./media-store";
 import type { StoryRepository } from "./story-repository";
 
@@ -20,12 +22,13 @@ export interface StoryLibrary {
 interface StoryLibraryDependencies {
   storyRepository: StoryRepository;
   draftRepository: DraftRepository;
+  historyRepository: HistoryRepository;
   mediaStore: MediaStore;
   cryptoProvider: CryptoProvider;
 }
 
 export function createStoryLibrary(dependencies: StoryLibraryDependencies): StoryLibrary {
-  const { storyRepository, draftRepository, mediaStore, cryptoProvider } = dependencies;
+  const { storyRepository, draftRepository, historyRepository, mediaStore, cryptoProvider } = dependencies;
   const lastSavedStory = createObservable<Story | null>(null);
 
   function listSavedMediaUris(storyId: string): string[] {
@@ -49,6 +52,7 @@ export function createStoryLibrary(dependencies: StoryLibraryDependencies): Stor
     const mediaUris = listSavedMediaUris(storyId);
     await storyRepository.removeStory(storyId);
     await releaseMedia(storyId, mediaUris);
+    await historyRepository.removeDeletedStoryEntries().catch(ignoreError);
   }
 
   async function duplicateStory(story: Story): Promise<Story> {

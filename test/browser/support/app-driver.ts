@@ -3,6 +3,7 @@ import { DEFAULT_SETTINGS, settingsSchema } from "@/domain/settings";
 import { storySchema } from "@/domain/story";
 import { encodeRecord } from "@/services/record-codec";
 import { createPhotoBuffer, createWavBuffer } from "./media";
+import { installFakeSpeechEngine } from "./speech-engine";
 
 async function createMediaFiles(stories) {
   const files = [];
@@ -64,11 +65,16 @@ export function createAppDriver(page, displaySettings = {}) {
         ...records,
       };
       const files = (await createMediaFiles(stories)).filter(({ mediaUri }) => !missingMediaUris.includes(mediaUri));
+      await page.addInitScript(installFakeSpeechEngine);
       // A static file gives access to the origin's storage without starting the app.
       await page.goto("/file-server-worker.js");
       await page.evaluate(writePreviewStorage, { records: allRecords, files });
       await loadUrl(url);
     },
+    listSpokenTexts: () => page.evaluate(() => window.fakeSpeechEngine.spokenTexts),
+    /** "finish" (the default) ends each utterance at once, "continue" never ends it, and "fail" reports an error. */
+    setSpeechBehavior: (behavior) =>
+      page.evaluate((value) => void (window.fakeSpeechEngine.behavior = value), behavior),
     restartApp: () => loadUrl("/"),
     async pressButtons(...names) {
       for (const name of names) {
