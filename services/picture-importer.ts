@@ -1,18 +1,11 @@
-import {
-  hasEndMarker,
-  IMAGE_EXTENSIONS,
-  type ImageFormat,
-  limitSize,
-  MAX_IMAGE_SIDE_PX,
-  selectStoredFormat,
-} from "@/domain/image";
+import { IMAGE_EXTENSIONS, type ImageFormat, MAX_IMAGE_SIDE_PX, selectStoredFormat } from "@/domain/image";
 import type { Picture } from "@/domain/story";
 import type { AppPlatform } from "@/platform/app-platform";
-import type { EncodedImage, EncodeOptions } from "@/platform/image-codec";
+import type { EncodeOptions } from "@/platform/image-codec";
 import { getFileExtension } from "@/utils/get-file-extension";
 import { ignoreError } from "@/utils/ignore-error";
 import type { MediaStore } from "./media-store";
-import { runStorageWrite, StorageWriteError } from "./storage-write-error";
+import { reencodeImage } from "./reencode-image";
 
 type StoredImage = Pick<Picture, "imageUri" | "imageWidth" | "imageHeight">;
 type Encoding = Omit<EncodeOptions, "size">;
@@ -25,26 +18,15 @@ export interface PictureImporter {
   rotateImage(imageUri: string): Promise<StoredImage>;
 }
 
-export function createPictureImporter(
-  { cryptoProvider, fileStore, imageCodec }: AppPlatform,
-  mediaStore: MediaStore,
-): PictureImporter {
-  async function reencodeImage(sourceUri: string, encoding: Encoding): Promise<EncodedImage> {
-    const image = await imageCodec.decodeImage(sourceUri);
-    try {
-      const size = limitSize(image, MAX_IMAGE_SIDE_PX);
-      return await runStorageWrite("the cache directory", () => image.encodeImage({ ...encoding, size }));
-    } finally {
-      image.releaseImage();
-    }
-  }
+export function createPictureImporter(platform: AppPlatform, mediaStore: MediaStore): PictureImporter {
+  const { cryptoProvider, fileStore } = platform;
 
   async function storeImage(sourceUri: string, encoding: Encoding): Promise<StoredImage> {
-    const { uri, width, height } = await reencodeImage(sourceUri, encoding);
+    const { uri, width, height } = await reencodeImage(platform, sourceUri, {
+      ...encoding,
+      maxSidePx: MAX_IMAGE_SIDE_PX,
+    });
     try {
-      if (!hasEndMarker(await fileStore.readFile(uri), encoding.format)) {
-        throw new StorageWriteError(uri, new Error(`The ${encoding.format} end marker is missing`));
-      }
       const imageUri = await mediaStore.addFile(uri, IMAGE_EXTENSIONS[encoding.format]);
       return { imageUri, imageWidth: width, imageHeight: height };
     } catch (error) {

@@ -67,6 +67,7 @@ export const ICON_GLYPHS = {
   showAll: { ios: "rectangle.grid.1x2.fill", android: "view_agenda" },
   showOne: { ios: "rectangle.fill", android: "rectangle" },
   speaker: { ios: "speaker.wave.2.fill", android: "volume_up" },
+  speakerOff: { ios: "speaker.slash.fill", android: "volume_off" },
   speaking: { ios: "person.wave.2.fill", android: "record_voice_over" },
   stop: { ios: "stop.fill", android: "stop" },
   story: { ios: "book.fill", android: "menu_book" },
