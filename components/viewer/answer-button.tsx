@@ -1,0 +1,54 @@
+import type { ReactNode } from "react";
+import { AppText } from "@/components/ui/app-text";
+import { BasePressable } from "@/components/ui/base-pressable";
+import { Icon } from "@/components/ui/icon";
+import type { IconName } from "@/components/ui/icon-glyphs";
+import { useIsPlaying } from "@/hooks/use-playback";
+import { useWindowClass } from "@/hooks/use-window-class";
+import { mergeClassNames } from "@/utils/merge-class-names";
+
+const ANSWER_TONES = {
+  correct: { color: "correct", idle: "border-correct bg-correct-tint", speaking: "border-correct bg-correct" },
+  destructive: {
+    color: "destructive",
+    idle: "border-destructive bg-destructive-tint",
+    speaking: "border-destructive bg-destructive",
+  },
+  neutral: { color: "foreground", idle: "border-border bg-card", speaking: "border-primary bg-primary" },
+} as const;
+
+interface AnswerButtonProps {
+  text: string;
+  icon: IconName;
+  /** A coloured answer is also larger. */
+  tone?: keyof typeof ANSWER_TONES;
+  onSpeak: (text: string) => void;
+}
+
+/** It is filled while its text is spoken, so that the listener also sees the answer. */
+export function AnswerButton({ text, icon, tone = "neutral", onSpeak }: AnswerButtonProps): ReactNode {
+  const isSpeaking = useIsPlaying(text);
+  const { isNarrow, hasSideColumn } = useWindowClass();
+  const { color, idle, speaking } = ANSWER_TONES[tone];
+  const contentColor = isSpeaking ? "on-accent" : color;
+  const isLarge = tone !== "neutral";
+
+  return (
+    <BasePressable
+      label={text}
+      className={mergeClassNames(
+        "flex-1 items-center justify-center rounded-card border-continuous p-1",
+        isNarrow || hasSideColumn ? "min-h-16" : "min-h-21",
+        isLarge ? "flex-row gap-2.5 border-2" : "gap-0.5 border",
+        isSpeaking ? speaking : idle,
+      )}
+      filtersRepeatedTaps
+      onPress={() => onSpeak(text)}
+    >
+      <Icon name={icon} color={contentColor} size={isLarge ? 32 : 28} />
+      <AppText variant={isLarge ? "heading" : "label"} color={contentColor} className="text-center">
+        {text}
+      </AppText>
+    </BasePressable>
+  );
+}
