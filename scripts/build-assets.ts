@@ -1,4 +1,8 @@
+import { buildPrintFonts } from "./assets/print-fonts";
 import { buildStoryPack } from "./assets/story-pack";
 import { runScript } from "./run-script";
 
-runScript(buildStoryPack);
+runScript(async () => {
+  await buildStoryPack();
+  buildPrintFonts();
+});
