@@ -1,7 +1,7 @@
 import type { Settings } from "@/domain/settings";
 import type { Observable } from "@/utils/observable";
 
-const FILTER_DURATIONS_MS: Record<Settings["repeatedTapFilter"], number> = { off: 0, short: 500, long: 1200 };
+export const FILTER_DURATIONS_MS: Record<Settings["repeatedTapFilter"], number> = { off: 0, short: 500, long: 1200 };
 
 /** The "Ignore repeated taps" setting. One interval covers all controls, since a tap can replace the control. */
 export interface TapFilter {

@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import { useSupporterAccess } from "@/components/lock/use-supporter-access";
 import { StoryImage } from "@/components/story/story-image";
 import { useEditorEntry } from "@/components/story/use-editor-entry";
 import { useSupporterConfirmation } from "@/components/story/use-supporter-confirmation";
@@ -16,10 +17,13 @@ export function useStoryActions(): (story: Story) => Promise<void> {
   const { chooseAction } = useDialogs();
   const { editStory, resolveDraftConflict } = useEditorEntry();
   const confirmSupporterAction = useSupporterConfirmation();
+  const requestSupporterAccess = useSupporterAccess();
   const runWithErrorToast = useErrorToast();
 
   async function duplicateStory(story: Story): Promise<void> {
-    await runWithErrorToast("The story was not copied.", () => storyLibrary.duplicateStory(story));
+    if (await requestSupporterAccess()) {
+      await runWithErrorToast("The story was not copied.", () => storyLibrary.duplicateStory(story));
+    }
   }
 
   async function deleteStory(story: Story): Promise<void> {
@@ -34,7 +38,7 @@ export function useStoryActions(): (story: Story) => Promise<void> {
       isDestructive: true,
     });
     const hasDraft = draftRepository.draft.getValue()?.storyId === story.id;
-    if (isConfirmed && (!hasDraft || (await resolveDraftConflict()))) {
+    if (isConfirmed && (!hasDraft || (await resolveDraftConflict({ hasSupporterAccess: true })))) {
       await runWithErrorToast("The story was not deleted.", () => storyLibrary.deleteStory(story.id));
     }
   }

@@ -39,7 +39,7 @@ export function FramedPicture({ picture, bounds, onMissing, children }: FramedPi
         picture={picture}
         fit="contain"
         className="rounded-card"
-        style={{ width: Math.max(width, MIN_IMAGE_SIDE), height: Math.max(height, MIN_IMAGE_SIDE) }}
+        style={{ width: Math.max(width, MIN_IMAGE_SIDE * scale), height: Math.max(height, MIN_IMAGE_SIDE * scale) }}
         onMissing={onMissing}
       >
         {children}

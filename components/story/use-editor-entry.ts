@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import { useSupporterAccess } from "@/components/lock/use-supporter-access";
 import { useDialogs } from "@/components/ui/use-dialogs";
 import type { Story } from "@/domain/story";
 import { useServices } from "@/store/services";
@@ -11,22 +12,36 @@ interface EditorEntry {
   continueDraft(): Promise<void>;
   /**
    * Call it before anything that would overwrite the draft or remove its files. With unsaved changes, it asks whether
-   * to continue or discard them. Resolves with true when no draft is left.
+   * to continue or discard them. Resolves with true when no draft is left. Set `hasSupporterAccess` when the caller has
+   * already asked for the supporter code.
    */
-  resolveDraftConflict(): Promise<boolean>;
+  resolveDraftConflict(options?: { hasSupporterAccess: boolean }): Promise<boolean>;
 }
 
 /** Every way into the story editor. */
 export function useEditorEntry(): EditorEntry {
-  const { draftRepository, storyEditor } = useServices();
+  const { draftRepository, storyEditor, storyRepository } = useServices();
   const { confirmAction } = useDialogs();
   const confirmSupporterAction = useSupporterConfirmation();
+  const requestSupporterAccess = useSupporterAccess();
 
-  async function continueDraft(): Promise<void> {
-    router.push("/editor");
+  /** The supporter lock covers unsaved changes to a saved story. The draft of a new story stays open. */
+  async function requestDraftAccess(): Promise<boolean> {
+    const draft = draftRepository.draft.getValue();
+    const isSavedStory = draft !== null && storyRepository.getStory(draft.storyId) !== undefined;
+    return isSavedStory && storyEditor.hasUnsavedChanges() ? requestSupporterAccess() : true;
   }
 
-  async function resolveDraftConflict(): Promise<boolean> {
+  async function continueDraft(): Promise<void> {
+    if (await requestDraftAccess()) {
+      router.push("/editor");
+    }
+  }
+
+  async function resolveDraftConflict({ hasSupporterAccess } = { hasSupporterAccess: false }): Promise<boolean> {
+    if (!hasSupporterAccess && !(await requestDraftAccess())) {
+      return false;
+    }
     if (storyEditor.hasUnsavedChanges()) {
       const shouldDiscard = await confirmAction({
         icon: "delete",
@@ -38,7 +53,7 @@ export function useEditorEntry(): EditorEntry {
         isDestructive: true,
       });
       if (shouldDiscard === false) {
-        await continueDraft();
+        router.push("/editor");
       }
       if (!shouldDiscard) {
         return false;
@@ -49,7 +64,7 @@ export function useEditorEntry(): EditorEntry {
   }
 
   async function openEditor(story?: Story): Promise<void> {
-    if (await resolveDraftConflict()) {
+    if (await resolveDraftConflict({ hasSupporterAccess: story !== undefined })) {
       storyEditor.openDraft(story);
       router.push("/editor");
     }
