@@ -125,5 +125,5 @@ export function describeSaveRequirement(draft: Draft): string | null {
     const noun = draft.items.length === 0 ? "picture" : "more picture";
     missingParts.push(formatCount(MIN_ITEM_COUNT - draft.items.length, noun));
   }
-  return missingParts.length === 0 ? null : `Add ${missingParts.join(" and ")}.`;
+  return missingParts.length === 0 ? null : `To save, add ${missingParts.join(" and ")}.`;
 }

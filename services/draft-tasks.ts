@@ -57,7 +57,7 @@ export function createDraftTasks({
   }
 
   async function waitForTasks(): Promise<boolean> {
-    const results = await Promise.allSettled([...runningTasks]);
+    const results = await Promise.allSettled(runningTasks);
     return results.every((result) => result.status === "fulfilled");
   }
 

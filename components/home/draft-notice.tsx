@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { usePendingPick } from "@/components/editor/use-pending-pick";
 import { useEditorEntry } from "@/components/story/use-editor-entry";
 import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
@@ -10,6 +11,7 @@ export function DraftNotice(): ReactNode {
   const { draftRepository, storyEditor } = useServices();
   const hasUnsavedChanges = useObservableSelector(draftRepository.draft, storyEditor.hasUnsavedChanges);
   const { continueDraft, resolveDraftConflict } = useEditorEntry();
+  usePendingPick();
 
   if (!hasUnsavedChanges) {
     return null;

@@ -1,0 +1,15 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { MessageScreen } from "@/components/ui/message-screen";
+
+/** For a link into the editor that arrives while nothing is being edited. */
+export function NoDraftScreen(): ReactNode {
+  return (
+    <MessageScreen
+      icon="edit"
+      title="There is nothing to edit here"
+      message="Choose a story on Home, or make a new one."
+      action={{ label: "Home", icon: "home", onPress: () => router.dismissTo("/") }}
+    />
+  );
+}

@@ -1,0 +1,69 @@
+import { type ReactNode, useRef } from "react";
+import { type ScrollView, useWindowDimensions, View } from "react-native";
+import { Screen } from "@/components/ui/screen";
+import { ScreenHeader } from "@/components/ui/screen-header";
+import { ScreenScrollView } from "@/components/ui/screen-scroll-view";
+import { Section } from "@/components/ui/section";
+import { useFieldScroll } from "@/hooks/use-field-scroll";
+import { useItemRecording } from "@/hooks/use-item-recording";
+import { useTextScale } from "@/hooks/use-text-scale";
+import { useWindowClass } from "@/hooks/use-window-class";
+import { CaptionField } from "./caption-field";
+import { IntruderCard } from "./intruder-card";
+import { PictureEditorFooter } from "./picture-editor-footer";
+import { PicturePreview } from "./picture-preview";
+import { PictureTools } from "./picture-tools";
+import { TargetWordCard } from "./target-word-card";
+import { VoiceSection } from "./voice-section";
+
+/** At text scale 1, a narrower header cannot hold Back, Rotate and Replace in one row. */
+const MIN_WIDTH_FOR_HEADER_TOOLS = 384;
+
+interface PictureEditorScreenProps {
+  itemId: string;
+  /** Each picture starts recording when it appears. */
+  isRecordingAll: boolean;
+}
+
+export function PictureEditorScreen({ itemId, isRecordingAll }: PictureEditorScreenProps): ReactNode {
+  const recording = useItemRecording(itemId, isRecordingAll);
+  const scrollViewRef = useRef<ScrollView>(null);
+  const { onScrollViewLayout, fieldEvents } = useFieldScroll(scrollViewRef);
+  const { width, fontScale } = useWindowDimensions();
+  const { hasSideColumn } = useWindowClass();
+  const textScale = useTextScale() * fontScale;
+  const hasHeaderTools = !hasSideColumn && width >= MIN_WIDTH_FOR_HEADER_TOOLS * textScale;
+  const tools = <PictureTools itemId={itemId} />;
+  const preview = <PicturePreview itemId={itemId} />;
+  const voiceSection = <VoiceSection itemId={itemId} recording={recording} />;
+
+  return (
+    <Screen
+      header={
+        <>
+          <ScreenHeader>{hasHeaderTools && tools}</ScreenHeader>
+          {hasSideColumn && <View className="grow justify-center px-4">{preview}</View>}
+        </>
+      }
+      footer={<PictureEditorFooter itemId={itemId} isRecordingAll={isRecordingAll} />}
+    >
+      <ScreenScrollView
+        key={itemId}
+        ref={scrollViewRef}
+        contentContainerClassName="gap-3"
+        onLayout={onScrollViewLayout}
+      >
+        {!hasSideColumn && preview}
+        {/* A recording that starts by itself must be in view without scrolling. */}
+        {isRecordingAll && voiceSection}
+        {!hasHeaderTools && <View className="flex-row flex-wrap justify-center gap-2">{tools}</View>}
+        <CaptionField itemId={itemId} events={fieldEvents} />
+        {!isRecordingAll && voiceSection}
+        <Section title="Games">
+          <TargetWordCard itemId={itemId} />
+          <IntruderCard itemId={itemId} />
+        </Section>
+      </ScreenScrollView>
+    </Screen>
+  );
+}

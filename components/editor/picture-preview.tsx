@@ -1,0 +1,46 @@
+import { type ReactNode, useState } from "react";
+import { useWindowDimensions, View } from "react-native";
+import { NumberBadge } from "@/components/story/number-badge";
+import { StoryImage } from "@/components/story/story-image";
+import { getItemIndex } from "@/domain/draft";
+import { fitSize } from "@/domain/image";
+import { useMeasuredSize } from "@/hooks/use-measured-size";
+import { useWindowClass } from "@/hooks/use-window-class";
+import { useDraft, useDraftItem, useDraftPicture } from "@/store/draft";
+import { ReplaceMissingButton } from "./replace-missing-button";
+
+/** The share of the window's height that the picture may take. */
+const HEIGHT_FRACTIONS = { aboveFields: 0.27, sideColumn: 0.55 };
+/** Leaves room for the number on a panorama. */
+const MIN_IMAGE_SIDE = 48;
+
+export function PicturePreview({ itemId }: { itemId: string }): ReactNode {
+  const picture = useDraftPicture(itemId);
+  const imageWidth = useDraftItem(itemId, (item) => item.imageWidth);
+  const imageHeight = useDraftItem(itemId, (item) => item.imageHeight);
+  const number = useDraft((draft) => getItemIndex(draft, itemId) + 1);
+  const itemCount = useDraft((draft) => draft.items.length);
+  const [missingImageUri, setMissingImageUri] = useState<string | null>(null);
+  const { width: maxWidth, onLayout } = useMeasuredSize();
+  const { hasSideColumn } = useWindowClass();
+  const maxHeight = useWindowDimensions().height * HEIGHT_FRACTIONS[hasSideColumn ? "sideColumn" : "aboveFields"];
+  const { width, height } = fitSize({ width: imageWidth, height: imageHeight }, { width: maxWidth, height: maxHeight });
+
+  return (
+    <View className="gap-2" onLayout={onLayout}>
+      <StoryImage
+        accessible
+        role="img"
+        aria-label={`Picture ${number} of ${itemCount}`}
+        picture={picture}
+        fit="contain"
+        className="max-w-full self-center rounded-card"
+        style={{ width: Math.max(width, MIN_IMAGE_SIDE), height: Math.max(height, MIN_IMAGE_SIDE) }}
+        onMissing={() => setMissingImageUri(picture.imageUri)}
+      >
+        <NumberBadge number={number} />
+      </StoryImage>
+      {missingImageUri === picture.imageUri && <ReplaceMissingButton itemId={itemId} />}
+    </View>
+  );
+}

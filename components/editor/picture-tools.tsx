@@ -1,0 +1,24 @@
+import type { ReactNode } from "react";
+import { Button } from "@/components/ui/button";
+import { useErrorToast } from "@/hooks/use-error-toast";
+import { useDraftItem } from "@/store/draft";
+import { useServices } from "@/store/services";
+import { usePictureSources } from "./use-picture-sources";
+
+export function PictureTools({ itemId }: { itemId: string }): ReactNode {
+  const { itemMediaEditor } = useServices();
+  const imageUri = useDraftItem(itemId, (item) => item.imageUri);
+  const { chooseSource } = usePictureSources();
+  const runWithErrorToast = useErrorToast();
+
+  async function rotatePicture(): Promise<void> {
+    await runWithErrorToast("The picture was not rotated.", () => itemMediaEditor.rotatePicture(itemId, imageUri));
+  }
+
+  return (
+    <>
+      <Button label="Rotate" icon="rotate" size="pill" className="px-3" onPress={rotatePicture} />
+      <Button label="Replace" icon="replace" size="pill" className="px-3" onPress={() => chooseSource(itemId)} />
+    </>
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactNode } from "react";
+import { Button } from "@/components/ui/button";
+import { Dialog } from "@/components/ui/dialog";
+import { IconChip } from "@/components/ui/icon-chip";
+import type { PickRequest } from "@/domain/draft";
+import { useErrorToast } from "@/hooks/use-error-toast";
+import { usePlatform } from "@/store/services";
+
+const EXPLANATIONS = {
+  camera: {
+    title: "The camera is not allowed",
+    message: "To take photos, allow it in the phone's settings. Gallery and Symbols still work.",
+  },
+  gallery: {
+    title: "Photos are not allowed",
+    message: "To choose photos, allow them in the phone's settings. Symbols still work.",
+  },
+};
+
+interface SourceDeniedDialogProps {
+  source: PickRequest["source"];
+  onClose: () => void;
+}
+
+export function SourceDeniedDialog({ source, onClose }: SourceDeniedDialogProps): ReactNode {
+  const { systemSettings } = usePlatform();
+  const runWithErrorToast = useErrorToast();
+
+  async function openSettings(): Promise<void> {
+    onClose();
+    await runWithErrorToast("The phone's settings did not open.", systemSettings.openAppSettings);
+  }
+
+  return (
+    <Dialog illustration={<IconChip icon={source} tone="warning" />} {...EXPLANATIONS[source]} onDismiss={onClose}>
+      <Button label="Not now" icon="close" onPress={onClose} />
+      <Button label="Open settings" icon="settings" variant="primary" onPress={openSettings} />
+    </Dialog>
+  );
+}

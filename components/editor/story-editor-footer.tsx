@@ -1,0 +1,58 @@
+import type { ReactNode } from "react";
+import { Button } from "@/components/ui/button";
+import { ButtonRow } from "@/components/ui/button-row";
+import { describeSaveRequirement } from "@/domain/draft";
+import { MAX_ITEM_COUNT } from "@/domain/story";
+import { useDraft } from "@/store/draft";
+import { FooterHint } from "./footer-hint";
+import { ImportProgress } from "./import-progress";
+import { SaveButton } from "./save-button";
+import { ITEM_LIMIT_MESSAGE } from "./use-photo-import";
+import { PICTURE_SOURCES, usePictureSources } from "./use-picture-sources";
+
+export function StoryEditorFooter({ onAddPicture }: { onAddPicture: () => void }): ReactNode {
+  const itemCount = useDraft((draft) => draft.items.length);
+  const saveRequirement = useDraft(describeSaveRequirement);
+  const { openSource, chooseSource } = usePictureSources();
+  const isFull = itemCount === MAX_ITEM_COUNT;
+
+  function addPicture(): Promise<void> {
+    onAddPicture();
+    return chooseSource(null);
+  }
+
+  return (
+    <ImportProgress>
+      {itemCount === 0 && (
+        <ButtonRow>
+          {PICTURE_SOURCES.map(({ value, label, icon }) => (
+            <Button
+              key={value}
+              label={label}
+              icon={icon}
+              variant="tinted"
+              size="stacked"
+              className="flex-1"
+              onPress={() => openSource(value, null)}
+            />
+          ))}
+        </ButtonRow>
+      )}
+      {isFull && <FooterHint text={ITEM_LIMIT_MESSAGE} />}
+      {saveRequirement !== null && <FooterHint text={saveRequirement} />}
+      <ButtonRow>
+        {itemCount > 0 && (
+          <Button
+            label="Add picture"
+            icon="addPicture"
+            variant="tinted"
+            className="grow"
+            disabled={isFull}
+            onPress={addPicture}
+          />
+        )}
+        <SaveButton disabled={saveRequirement !== null} />
+      </ButtonRow>
+    </ImportProgress>
+  );
+}

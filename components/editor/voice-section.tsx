@@ -1,0 +1,59 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { RecordingMeter } from "@/components/recording/recording-meter";
+import { Button } from "@/components/ui/button";
+import { ButtonRow } from "@/components/ui/button-row";
+import { Card } from "@/components/ui/card";
+import { PermissionNotice } from "@/components/ui/permission-notice";
+import { Section } from "@/components/ui/section";
+import { useDoubleTapGuard } from "@/hooks/use-double-tap-guard";
+import type { ItemRecording } from "@/hooks/use-item-recording";
+import { useDraftItem } from "@/store/draft";
+import { DeleteRecordingButton } from "./delete-recording-button";
+import { PlayRecordingButton } from "./play-recording-button";
+import { RecordingStatus } from "./recording-status";
+
+export function VoiceSection({ itemId, recording }: { itemId: string; recording: ItemRecording }): ReactNode {
+  const { isRecording, isMicrophoneDenied, startRecording, stopRecording } = recording;
+  const audioUri = useDraftItem(itemId, (item) => item.audioUri);
+  const handleTap = useDoubleTapGuard();
+
+  return (
+    <Section title="Voice">
+      {isRecording ? (
+        <Card className="px-3.5 pt-1 pb-3.5">
+          <View className="min-h-13 justify-center">
+            <RecordingMeter />
+          </View>
+          <Button label="Stop" icon="stop" variant="destructive" onPress={() => handleTap(stopRecording)} />
+        </Card>
+      ) : (
+        <Card className="px-3.5 pt-1 pb-3.5">
+          <View className="min-h-13 flex-row flex-wrap content-center items-center justify-between">
+            <RecordingStatus itemId={itemId} />
+            {audioUri !== null && <DeleteRecordingButton itemId={itemId} />}
+          </View>
+          <ButtonRow>
+            {audioUri !== null && <PlayRecordingButton audioUri={audioUri} />}
+            <Button
+              label="Record"
+              accessibilityHint={audioUri === null ? undefined : "Replaces this recording"}
+              icon="microphone"
+              variant={audioUri === null ? "tinted" : "subtle"}
+              className="grow"
+              disabled={isMicrophoneDenied}
+              onPress={() => handleTap(startRecording)}
+            />
+          </ButtonRow>
+        </Card>
+      )}
+      {isMicrophoneDenied && (
+        <PermissionNotice
+          icon="microphoneOff"
+          title="The microphone is not allowed"
+          message="To record, allow it in the phone's settings. Captions still work."
+        />
+      )}
+    </Section>
+  );
+}
