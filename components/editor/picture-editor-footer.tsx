@@ -19,15 +19,24 @@ export function PictureEditorFooter({ itemId, isRecordingAll }: PictureEditorFoo
   const nextItemId = useDraft(
     (draft) => (isRecordingAll ? findUnrecordedItem(draft, nextIndex) : draft.items.at(nextIndex))?.id,
   );
-  const handleTap = useDoubleTapGuard();
+  // During "Record all", a double tap on "Next picture" would leave a picture unrecorded.
+  const { registerTap, isSecondTap } = useDoubleTapGuard();
 
   function showNextPicture(): void {
+    if (isSecondTap()) {
+      return;
+    }
+    router.setParams({ itemId: nextItemId });
     if (isRecordingAll) {
-      // A double tap would leave a picture unrecorded, and an announcement would be recorded.
-      handleTap(() => router.setParams({ itemId: nextItemId }));
+      registerTap();
     } else {
-      router.setParams({ itemId: nextItemId });
       AccessibilityInfo.announceForAccessibility(`Picture ${nextIndex + 1}`);
+    }
+  }
+
+  function closeScreen(): void {
+    if (!isSecondTap()) {
+      router.back();
     }
   }
 
@@ -39,7 +48,7 @@ export function PictureEditorFooter({ itemId, isRecordingAll }: PictureEditorFoo
           icon="check"
           variant={nextItemId === undefined ? "primary" : "secondary"}
           className="grow"
-          onPress={() => handleTap(router.back)}
+          onPress={closeScreen}
         />
         {nextItemId !== undefined && (
           <Button

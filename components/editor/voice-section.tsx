@@ -16,7 +16,19 @@ import { RecordingStatus } from "./recording-status";
 export function VoiceSection({ itemId, recording }: { itemId: string; recording: ItemRecording }): ReactNode {
   const { isRecording, isMicrophoneDenied, startRecording, stopRecording } = recording;
   const audioUri = useDraftItem(itemId, (item) => item.audioUri);
-  const handleTap = useDoubleTapGuard();
+  const { registerTap, isSecondTap } = useDoubleTapGuard();
+
+  function handleStop(): void {
+    registerTap();
+    stopRecording();
+  }
+
+  // A double tap on Stop would record over what was just said.
+  async function handleRecord(): Promise<void> {
+    if (!isSecondTap()) {
+      await startRecording();
+    }
+  }
 
   return (
     <Section title="Voice">
@@ -25,7 +37,7 @@ export function VoiceSection({ itemId, recording }: { itemId: string; recording:
           <View className="min-h-13 justify-center">
             <RecordingMeter />
           </View>
-          <Button label="Stop" icon="stop" variant="destructive" onPress={() => handleTap(stopRecording)} />
+          <Button label="Stop" icon="stop" variant="destructive" onPress={handleStop} />
         </Card>
       ) : (
         <Card className="px-3.5 pt-1 pb-3.5">
@@ -42,7 +54,7 @@ export function VoiceSection({ itemId, recording }: { itemId: string; recording:
               variant={audioUri === null ? "tinted" : "subtle"}
               className="grow"
               disabled={isMicrophoneDenied}
-              onPress={() => handleTap(startRecording)}
+              onPress={handleRecord}
             />
           </ButtonRow>
         </Card>
