@@ -24,12 +24,15 @@ interface SpringInViewProps {
 /** Moves its children to their position once, when it mounts. */
 export function SpringInView({ motion, children }: SpringInViewProps): ReactNode {
   const isMotionReduced = useReducedMotion();
-  const progress = useSharedValue(motion === null || isMotionReduced ? 1 : 0);
+  const isAnimated = motion !== null && !isMotionReduced;
+  const progress = useSharedValue(isAnimated ? 0 : 1);
   const { startOffsetY, startScale, spring } = MOTIONS[motion ?? "place"];
 
   useEffect(() => {
-    progress.set(withSpring(1, spring));
-  }, [progress, spring]);
+    if (isAnimated) {
+      progress.set(withSpring(1, spring));
+    }
+  }, [isAnimated, progress, spring]);
 
   const animatedStyle = useAnimatedStyle(() => ({
     transform: [

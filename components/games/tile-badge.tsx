@@ -5,11 +5,17 @@ import { AppText } from "@/components/ui/app-text";
 import { Icon } from "@/components/ui/icon";
 import type { IconName } from "@/components/ui/icon-glyphs";
 
-export type TileTone = "primary" | "correct" | "destructive" | "warning";
+export type TileTone = "primary" | "correct" | "destructive" | "warning" | "neutral";
 
 const getBadgeClassName = cva("max-w-full flex-row items-center gap-0.5 rounded-full py-0.5 pr-2 pl-1", {
   variants: {
-    tone: { primary: "bg-primary", correct: "bg-correct", destructive: "bg-destructive", warning: "bg-warning" },
+    tone: {
+      primary: "bg-primary",
+      correct: "bg-correct",
+      destructive: "bg-destructive",
+      warning: "bg-warning",
+      neutral: "bg-muted",
+    },
   },
 });
 

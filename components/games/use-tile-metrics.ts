@@ -1,23 +1,30 @@
 import { useWindowDimensions } from "react-native";
-import { MAX_FONT_SIZE_MULTIPLIER, useTextStyle } from "@/components/ui/app-text";
+import { MAX_FONT_SIZE_MULTIPLIER, type TextVariant, useTextStyle } from "@/components/ui/app-text";
 import type { GridConstraints } from "@/domain/games/grid-layout";
 
 export const CAPTION_LINE_COUNT = 2;
 export const CAPTION_PADDING = 5;
 
+/** Below it, a photograph is hard to recognise. */
+const MIN_TILE_WIDTH = 80;
 /** In multiples of the font size: the width of a one-word badge, and of a caption line with a long word. */
 const MIN_BADGE_WIDTH_EM = 4.8;
-const MIN_CAPTION_WIDTH_EM = 7.2;
+const MIN_CAPTION_WIDTH_EM = 6.5;
 
-/** Returns the space that a tile's text needs at the current text size. */
-export function useTileMetrics(showsCaptions: boolean): Pick<GridConstraints, "minTileWidth" | "captionHeight"> {
-  const { fontSize, lineHeight } = useTextStyle("detail");
+/** Returns the size of text on screen, which includes the system font scale. */
+export function useScaledTextMetrics(variant: TextVariant): { fontSize: number; lineHeight: number } {
+  const { fontSize, lineHeight } = useTextStyle(variant);
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SIZE_MULTIPLIER);
+  return { fontSize: fontSize * fontScale, lineHeight: Math.ceil(lineHeight * fontScale) };
+}
+
+/** Returns the space that a tile needs at the current text size. */
+export function useTileMetrics(showsCaptions: boolean): Pick<GridConstraints, "minTileWidth" | "captionHeight"> {
+  const { fontSize, lineHeight } = useScaledTextMetrics("detail");
   const minWidthEm = showsCaptions ? MIN_CAPTION_WIDTH_EM : MIN_BADGE_WIDTH_EM;
 
   return {
-    // A small system font must not shrink the touch target.
-    minTileWidth: Math.ceil(minWidthEm * fontSize * Math.max(fontScale, 1)),
-    captionHeight: showsCaptions ? CAPTION_PADDING + CAPTION_LINE_COUNT * Math.ceil(lineHeight * fontScale) : 0,
+    minTileWidth: Math.max(MIN_TILE_WIDTH, Math.ceil(minWidthEm * fontSize)),
+    captionHeight: showsCaptions ? CAPTION_PADDING + CAPTION_LINE_COUNT * lineHeight : 0,
   };
 }

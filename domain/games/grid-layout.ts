@@ -15,10 +15,15 @@ export interface GridConstraints {
   captionHeight: number;
 }
 
-export interface GridLayout {
+export interface TileLayout {
   tileWidth: number;
   imageHeight: number;
+  /** 0 hides the caption. */
   captionHeight: number;
+}
+
+export interface GridLayout extends TileLayout {
+  columnCount: number;
   gridWidth: number;
   /** Exceeds the available height when the grid has to scroll. */
   gridHeight: number;
@@ -42,6 +47,7 @@ function createLayout(
     tileWidth,
     imageHeight,
     captionHeight,
+    columnCount,
     gridWidth: getTotalLength(tileWidth, columnCount),
     gridHeight: getTotalLength(imageHeight + captionHeight, Math.ceil(tileCount / columnCount)),
   };
@@ -69,7 +75,7 @@ export function findFittingLayout(constraints: GridConstraints): GridLayout | nu
 }
 
 /** Fills the width with as many columns as `minTileWidth` allows, whatever height that takes. */
-export function createScrollingLayout(constraints: GridConstraints): GridLayout {
+function createScrollingLayout(constraints: GridConstraints): GridLayout {
   const { tileCount, width, minTileWidth } = constraints;
   const maxColumnCount = Math.max(1, Math.floor((width + GRID_GAP) / (minTileWidth + GRID_GAP)));
   const tileWidth = getCellLength(width, maxColumnCount);
@@ -79,4 +85,14 @@ export function createScrollingLayout(constraints: GridConstraints): GridLayout 
 
 export function computeGridLayout(constraints: GridConstraints): GridLayout {
   return findFittingLayout(constraints) ?? createScrollingLayout(constraints);
+}
+
+/** Returns a single row of tiles, for horizontal scrolling. */
+export function createRowLayout(constraints: GridConstraints, tileWidth: number): GridLayout {
+  return createLayout(constraints, constraints.tileCount, tileWidth, Math.round(tileWidth / SCROLLING_ASPECT_RATIO));
+}
+
+/** Returns the distance from the top of the grid to the row of the tile at `tileIndex`. */
+export function getRowOffset({ columnCount, imageHeight, captionHeight }: GridLayout, tileIndex: number): number {
+  return Math.floor(tileIndex / columnCount) * (imageHeight + captionHeight + GRID_GAP);
 }

@@ -1,0 +1,9 @@
+import type { ReactNode } from "react";
+import { GameStoryChoice } from "@/components/games/game-story-choice";
+import { useIntruderEligibilityRule } from "@/hooks/use-intruders";
+
+export default function IntruderStoryChoiceRoute(): ReactNode {
+  const eligibilityRule = useIntruderEligibilityRule();
+
+  return <GameStoryChoice gameId="intruder" eligibilityRule={eligibilityRule} />;
+}

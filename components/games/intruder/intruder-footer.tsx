@@ -1,0 +1,34 @@
+import type { ReactNode } from "react";
+import { HelpButtons } from "@/components/games/help-buttons";
+import { useEnlargedPicture } from "@/components/games/use-enlarged-picture";
+import { Button } from "@/components/ui/button";
+import { hasMarkedTile } from "@/domain/games/intruder-round";
+import type { IntruderStore } from "@/hooks/use-intruder-store";
+import { useObservableSelector } from "@/store/use-observable";
+
+export function IntruderFooter({ store }: { store: IntruderStore }): ReactNode {
+  const showsResults = useObservableSelector(store.round, (round) => round.phase === "checked");
+  const canCheck = useObservableSelector(store.round, hasMarkedTile);
+  const showEnlargedPicture = useEnlargedPicture();
+
+  function enlargeLastTappedPicture(): Promise<void> {
+    const { tiles, lastToggledItem } = store.round.getValue();
+    const items = tiles.map((tile) => tile.item);
+    return showEnlargedPicture(items, lastToggledItem);
+  }
+
+  return (
+    <>
+      <HelpButtons onHint={() => store.dispatch({ type: "hint" })} onEnlarge={enlargeLastTappedPicture} />
+      <Button
+        label={showsResults ? "Try again" : "Check"}
+        icon={showsResults ? "repeat" : "check"}
+        variant="primary"
+        size="main"
+        disabled={!showsResults && !canCheck}
+        filtersRepeatedTaps
+        onPress={() => store.dispatch({ type: showsResults ? "retry" : "check" })}
+      />
+    </>
+  );
+}

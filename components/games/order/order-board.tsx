@@ -1,0 +1,32 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { OUTLINE_PADDING, SCREEN_MARGIN } from "@/components/games/tile-scroll-view";
+import { useTileMetrics } from "@/components/games/use-tile-metrics";
+import { computeOrderLayout } from "@/domain/games/order-layout";
+import { useMeasuredSize } from "@/hooks/use-measured-size";
+import type { OrderStore } from "@/hooks/use-order-store";
+import { useShowsGameCaptions } from "@/hooks/use-shows-game-captions";
+import { useObservableSelector } from "@/store/use-observable";
+import { mergeClassNames } from "@/utils/merge-class-names";
+import { OrderSlots } from "./order-slots";
+import { OrderTray, useTrayChromeHeight } from "./order-tray";
+
+export function OrderBoard({ store }: { store: OrderStore }): ReactNode {
+  const items = useObservableSelector(store.round, (round) => round.shuffledItems);
+  const { width, height, isMeasured, onLayout } = useMeasuredSize();
+  const tileMetrics = useTileMetrics(useShowsGameCaptions(items));
+  const trayChromeHeight = useTrayChromeHeight();
+  const layout = computeOrderLayout({
+    tileCount: items.length,
+    width: width - 2 * SCREEN_MARGIN,
+    height: height - 2 * OUTLINE_PADDING - trayChromeHeight,
+    ...tileMetrics,
+  });
+
+  return (
+    <View className={mergeClassNames("flex-1", !isMeasured && "opacity-0")} onLayout={onLayout}>
+      <OrderSlots store={store} layout={layout.slotLayout} />
+      <OrderTray store={store} layout={layout} />
+    </View>
+  );
+}
