@@ -1,0 +1,52 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { Card } from "@/components/ui/card";
+import { LinkRow } from "@/components/ui/link-row";
+import { Section } from "@/components/ui/section";
+import { settingsSchema } from "@/domain/settings";
+import { useSettingsUpdate } from "@/hooks/use-settings-update";
+import { useVoices, type Voices } from "@/hooks/use-voices";
+import { useSetting } from "@/store/settings";
+import { DEFAULT_VOICE_LABEL, SPEECH_RATE_LABELS } from "./option-labels";
+import { RowDivider } from "./row-divider";
+import { SegmentedRow } from "./segmented-row";
+import { VoiceNotice } from "./voice-notice";
+
+const RATE_OPTIONS = settingsSchema.shape.speechRate.options.map((value) => ({
+  value,
+  label: SPEECH_RATE_LABELS[value],
+}));
+
+function describeSelectedVoice({ groups, selectedVoice }: Voices): string {
+  if (groups === null) {
+    return "Finding voices…";
+  }
+  return selectedVoice === undefined ? DEFAULT_VOICE_LABEL : `${selectedVoice.name}, ${selectedVoice.languageName}`;
+}
+
+export function VoiceSection(): ReactNode {
+  const voices = useVoices();
+  const speechRate = useSetting("speechRate");
+  const updateSettings = useSettingsUpdate();
+
+  return (
+    <Section title="Reading aloud">
+      <VoiceNotice voices={voices} />
+      <Card>
+        <LinkRow
+          label="Voice"
+          description={describeSelectedVoice(voices)}
+          icon="speaking"
+          onPress={() => router.push("/settings/voice")}
+        />
+        <RowDivider />
+        <SegmentedRow
+          label="Speed"
+          options={RATE_OPTIONS}
+          selectedValue={speechRate}
+          onChange={(value) => updateSettings({ speechRate: value })}
+        />
+      </Card>
+    </Section>
+  );
+}
