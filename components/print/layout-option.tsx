@@ -1,0 +1,58 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { AppText } from "@/components/ui/app-text";
+import { BasePressable } from "@/components/ui/base-pressable";
+import { Icon } from "@/components/ui/icon";
+import type { PrintLayout } from "@/domain/print-document";
+import type { StoryItem } from "@/domain/story";
+import { useWindowClass } from "@/hooks/use-window-class";
+import { mergeClassNames } from "@/utils/merge-class-names";
+import { PagePreview } from "./page-preview";
+
+interface LayoutOptionProps {
+  layout: PrintLayout;
+  label: string;
+  description: string;
+  items: readonly StoryItem[];
+  isSelected: boolean;
+  isDisabled: boolean;
+  onSelect: () => void;
+}
+
+export function LayoutOption(props: LayoutOptionProps): ReactNode {
+  const { layout, label, description, items, isSelected, isDisabled, onSelect } = props;
+  const { isNarrow, hasSideColumn, isTablet } = useWindowClass();
+  const phonePreviewWidth = isNarrow || hasSideColumn ? 88 : 132;
+
+  return (
+    <BasePressable
+      role="radio"
+      label={label}
+      accessibilityHint={description}
+      aria-checked={isSelected}
+      disabled={isDisabled}
+      className={mergeClassNames(
+        "items-center gap-3.5 rounded-card border-3 border-continuous bg-card p-3 shadow-card",
+        isTablet ? "flex-1 p-5" : "flex-row",
+        isSelected ? "border-primary" : "border-card",
+      )}
+      onPress={onSelect}
+    >
+      <PagePreview layout={layout} items={items} width={isTablet ? 232 : phonePreviewWidth} />
+      <View className={mergeClassNames("gap-1", isTablet ? "items-center" : "flex-1")}>
+        <View
+          className={mergeClassNames(
+            "size-8 items-center justify-center rounded-full",
+            isSelected ? "bg-primary" : "border-2 border-outline",
+          )}
+        >
+          {isSelected && <Icon name="check" color="on-accent" size={20} />}
+        </View>
+        <AppText variant={isNarrow ? "label" : "subheading"}>{label}</AppText>
+        <AppText variant="detail" color="muted">
+          {description}
+        </AppText>
+      </View>
+    </BasePressable>
+  );
+}
