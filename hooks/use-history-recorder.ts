@@ -1,4 +1,5 @@
-import { type ActivityId, formatLocalDate, type OutcomeCounts } from "@/domain/history";
+import type { ActivityId } from "@/domain/games/activity";
+import { formatLocalDate, type OutcomeCounts } from "@/domain/history";
 import { useServices } from "@/store/services";
 import { ignoreError } from "@/utils/ignore-error";
 
