@@ -1,19 +1,29 @@
 import { resolveTargetWord } from "@/domain/caption";
+import type { EligibilityRule } from "@/domain/games/activity";
 import { hasSound, type Story } from "@/domain/story";
 import { isListenTarget } from "./listen-choices";
+import type { TellCue } from "./tell-exercise";
 
-/** Returns null when "Listen and choose" can use `story`. */
-export function getListenIneligibilityReason(story: Story): string | null {
-  if (!story.items.some(hasSound)) {
-    return "Needs a caption or a recording";
-  }
-  return story.items.some((item) => isListenTarget(item, story)) ? null : "Needs 2 different pictures and captions";
+function getMissingSoundReason({ items }: Story): string | null {
+  return items.some(hasSound) ? null : "Needs captions or recordings.";
 }
 
-/** Returns null when "Name it" can use `story`. */
+export function getListenIneligibilityReason(story: Story): string | null {
+  if (story.items.some((item) => isListenTarget(item, story))) {
+    return null;
+  }
+  return getMissingSoundReason(story) ?? "Needs different pictures and captions.";
+}
+
 export function getNameIneligibilityReason({ items }: Story): string | null {
   if (items.some((item) => resolveTargetWord(item.caption, item.targetWord) !== null)) {
     return null;
   }
-  return items.some((item) => item.caption !== "") ? "Needs a word to practise" : "Needs a caption";
+  return items.some((item) => item.caption !== "") ? "Needs a word to practise." : "Needs captions.";
 }
+
+export const TELL_ELIGIBILITY_RULES: Record<TellCue, EligibilityRule> = {
+  sentence: getMissingSoundReason,
+  word: getNameIneligibilityReason,
+  picture: () => null,
+};

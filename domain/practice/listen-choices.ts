@@ -1,8 +1,6 @@
 import { listCaptionWords } from "@/domain/caption";
 import { hasSound, type Story, type StoryItem } from "@/domain/story";
 
-const MAX_CHOICE_COUNT = 4;
-
 /** Captions that differ only in case, spacing or punctuation sound the same. */
 function normalizeCaption(caption: string): string {
   return listCaptionWords(caption.normalize().toLowerCase()).join(" ") || caption.trim();
@@ -20,13 +18,17 @@ export function isListenTarget(item: StoryItem, story: Story): boolean {
 }
 
 /** Returns `targetItem`, then the first `candidateItems` that share no caption or image with an earlier choice. */
-export function selectChoices(targetItem: StoryItem, candidateItems: readonly StoryItem[]): StoryItem[] {
+export function selectChoices(
+  targetItem: StoryItem,
+  candidateItems: Iterable<StoryItem>,
+  choiceCount: number,
+): StoryItem[] {
   const choices = [targetItem];
   for (const candidateItem of candidateItems) {
     if (choices.every((choice) => areDistinguishable(choice, candidateItem))) {
       choices.push(candidateItem);
     }
-    if (choices.length === MAX_CHOICE_COUNT) {
+    if (choices.length === choiceCount) {
       break;
     }
   }

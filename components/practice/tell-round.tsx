@@ -1,0 +1,70 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { ActivityScreen } from "@/components/games/activity-screen";
+import { SuccessScreen } from "@/components/games/success-screen";
+import { PositionDots } from "@/components/story/position-dots";
+import { getCurrentQuestion } from "@/domain/practice/exercise";
+import { getCurrentCue, type TellCue } from "@/domain/practice/tell-exercise";
+import type { Story } from "@/domain/story";
+import { useAnnouncement } from "@/hooks/use-announcement";
+import { useAttemptRecording } from "@/hooks/use-attempt-recording";
+import { useTellExercise } from "@/hooks/use-tell-exercise";
+import { AttemptMeter } from "./attempt-meter";
+import { PictureWithCue } from "./picture-with-cue";
+import { RevealedCaption } from "./revealed-caption";
+import { SENTENCE_PROMPTS_HEIGHT, SentencePrompts } from "./sentence-prompts";
+import { StepButton } from "./step-button";
+import { TellSoundButtons } from "./tell-sound-buttons";
+
+interface TellRoundProps {
+  story: Story;
+  level: TellCue;
+  onPlayAgain: () => void;
+}
+
+export function TellRound({ story, level, onPlayAgain }: TellRoundProps): ReactNode {
+  const controls = useTellExercise(story, level);
+  const attempt = useAttemptRecording();
+  const { exercise, isModelRevealed } = controls;
+  const { item, targetWord } = getCurrentQuestion(exercise);
+  const wordCue = exercise.status === "asking" && getCurrentCue(exercise) === "word" ? targetWord : null;
+  useAnnouncement(wordCue);
+
+  function showNextPicture(): void {
+    controls.showNextQuestion();
+    attempt.discardAttempt();
+  }
+
+  if (exercise.status === "finished") {
+    return (
+      <SuccessScreen message="You told the story." storyId={story.id} items={story.items} onPlayAgain={onPlayAgain} />
+    );
+  }
+  const stopAction = { label: "Stop", icon: "stop", variant: "destructive", onPress: attempt.stopRecording } as const;
+
+  return (
+    <ActivityScreen
+      instruction={level === "sentence" ? "Listen, then say it" : "Say what happens"}
+      footer={
+        <>
+          <PositionDots index={exercise.questionIndex} count={exercise.questions.length} />
+          {attempt.isRecording ? <AttemptMeter /> : <TellSoundButtons controls={controls} attempt={attempt} />}
+          <StepButton
+            exercise={exercise}
+            askingAction={{ label: "I said it", icon: "check", onPress: controls.confirmAnswer }}
+            overridingAction={attempt.isRecording ? stopAction : undefined}
+            onAdvance={showNextPicture}
+          />
+        </>
+      }
+    >
+      <PictureWithCue item={item} extraHeight={SENTENCE_PROMPTS_HEIGHT}>
+        <View className="grow justify-center">
+          {isModelRevealed && item.caption !== "" && <RevealedCaption item={item} />}
+          {wordCue !== null && <RevealedCaption item={{ caption: wordCue, targetWord: wordCue }} />}
+        </View>
+        <SentencePrompts disabled={attempt.isRecording} />
+      </PictureWithCue>
+    </ActivityScreen>
+  );
+}

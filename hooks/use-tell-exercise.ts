@@ -1,0 +1,57 @@
+import { useEffect, useEffectEvent, useReducer } from "react";
+import { countAnswer, getCurrentQuestion } from "@/domain/practice/exercise";
+import { reduceSpeakingExercise, type SpeakingExercise } from "@/domain/practice/speaking-exercise";
+import { createTellExercise, getCurrentCue, type TellCue, type TellQuestion } from "@/domain/practice/tell-exercise";
+import type { Story } from "@/domain/story";
+import { useHistoryRecorder } from "./use-history-recorder";
+import { usePlayback } from "./use-playback";
+
+export interface TellExerciseControls {
+  exercise: SpeakingExercise<TellQuestion>;
+  /** Whether the model sentence was given, as a cue or as the answer. */
+  isModelRevealed: boolean;
+  playModel(): void;
+  showHint(): void;
+  confirmAnswer(): void;
+  showNextQuestion(): void;
+}
+
+/** One round of "Tell the story". Each picture's model sentence plays once by itself, when it is revealed. */
+export function useTellExercise(story: Story, level: TellCue): TellExerciseControls {
+  const { playItem, stopPlayback } = usePlayback();
+  const recordOutcome = useHistoryRecorder("tell", story.id);
+  const [exercise, dispatch] = useReducer(reduceSpeakingExercise<TellQuestion>, createTellExercise(story, level));
+  const { item } = getCurrentQuestion(exercise);
+  const cue = getCurrentCue(exercise);
+  const isModelRevealed = exercise.status === "answered" || (exercise.status === "asking" && cue === "sentence");
+
+  function playModel(): void {
+    void playItem(item);
+  }
+
+  const handleModelRevealed = useEffectEvent(playModel);
+  useEffect(() => {
+    if (isModelRevealed) {
+      handleModelRevealed();
+    }
+  }, [item, isModelRevealed]);
+
+  function confirmAnswer(): void {
+    dispatch("confirmAnswer");
+    recordOutcome(countAnswer({ hasUsedHelp: cue !== "picture" }));
+  }
+
+  function showNextQuestion(): void {
+    stopPlayback();
+    dispatch("advance");
+  }
+
+  return {
+    exercise,
+    isModelRevealed,
+    playModel,
+    showHint: () => dispatch("showHint"),
+    confirmAnswer,
+    showNextQuestion,
+  };
+}
