@@ -12,8 +12,6 @@ interface ActivityScreenProps {
   spokenInstruction?: string;
   /** Text below the instruction. */
   detail?: ReactNode;
-  /** Buttons of size "pill", beside Back. */
-  headerActions?: ReactNode;
   footer: ReactNode;
   /** Fills the remaining space and sets its own 16 dp margins. */
   children: ReactNode;
@@ -24,12 +22,10 @@ export function ActivityScreen({
   instruction,
   spokenInstruction,
   detail,
-  headerActions,
   footer,
   children,
 }: ActivityScreenProps): ReactNode {
   const { isNarrow } = useWindowClass();
-  const isInstructionBesideBack = isNarrow && headerActions === undefined;
   const instructionButton = (
     <SpokenInstruction instruction={instruction} spokenText={spokenInstruction ?? instruction} />
   );
@@ -38,13 +34,11 @@ export function ActivityScreen({
     <Screen
       header={
         <View>
-          <ScreenHeader>
-            {isInstructionBesideBack ? <View className="flex-1">{instructionButton}</View> : headerActions}
-          </ScreenHeader>
+          <ScreenHeader>{isNarrow && <View className="flex-1">{instructionButton}</View>}</ScreenHeader>
           <View className="-mt-1.5 px-4">
-            {!isInstructionBesideBack && instructionButton}
+            {!isNarrow && instructionButton}
             {detail !== undefined && (
-              <AppText variant={isNarrow ? "detail" : "body"} color="muted">
+              <AppText variant={isNarrow ? "detail" : "body"} color="muted" className={isNarrow ? "" : "-mt-1 pb-1.5"}>
                 {detail}
               </AppText>
             )}

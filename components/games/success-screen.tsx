@@ -4,6 +4,7 @@ import { Button } from "@/components/ui/button";
 import { ButtonRow } from "@/components/ui/button-row";
 import { Screen } from "@/components/ui/screen";
 import type { ItemContent } from "@/domain/story";
+import { useWindowClass } from "@/hooks/use-window-class";
 import { StorySequenceGrid } from "./story-sequence-grid";
 import { SuccessMessage } from "./success-message";
 
@@ -17,6 +18,8 @@ interface SuccessScreenProps {
 }
 
 export function SuccessScreen({ message, storyId, items, onPlayAgain }: SuccessScreenProps): ReactNode {
+  const buttonClassName = useWindowClass().isNarrow ? "grow" : "flex-1";
+
   return (
     <Screen
       header={<SuccessMessage message={message} />}
@@ -27,10 +30,10 @@ export function SuccessScreen({ message, storyId, items, onPlayAgain }: SuccessS
             <Button
               label="View story"
               icon="story"
-              className="grow"
+              className={buttonClassName}
               onPress={() => router.push({ pathname: "/story/[storyId]", params: { storyId } })}
             />
-            <Button label="Home" icon="home" className="grow" onPress={() => router.dismissTo("/")} />
+            <Button label="Home" icon="home" className={buttonClassName} onPress={() => router.dismissTo("/")} />
           </ButtonRow>
         </>
       }

@@ -7,7 +7,7 @@ import type { IconName } from "@/components/ui/icon-glyphs";
 
 export type TileTone = "primary" | "correct" | "destructive" | "warning" | "neutral";
 
-const getBadgeClassName = cva("max-w-full flex-row items-center gap-0.5 rounded-full py-0.5 pr-2 pl-1", {
+const getBadgeClassName = cva("max-w-full flex-row items-center rounded-full p-0.75", {
   variants: {
     tone: {
       primary: "bg-primary",
@@ -26,14 +26,22 @@ export interface TileBadgeProps {
 }
 
 /** An icon and a word in the bottom right corner of a picture. The tile's accessible name repeats the word. */
-export function TileBadge({ icon, label, tone }: TileBadgeProps): ReactNode {
+export function TileBadge({ icon, label, tone, isIconOnly }: TileBadgeProps & { isIconOnly: boolean }): ReactNode {
   return (
-    <View aria-hidden className="absolute inset-x-0.5 bottom-0.5 items-end">
+    <View aria-hidden className="absolute inset-x-0.75 bottom-0.75 items-end">
       <View className={getBadgeClassName({ tone })}>
         <Icon name={icon} size={18} color="on-accent" />
-        <AppText variant="label" color="on-accent" className="shrink" numberOfLines={1} adjustsFontSizeToFit>
-          {label}
-        </AppText>
+        {!isIconOnly && (
+          <AppText
+            variant="label"
+            color="on-accent"
+            className="shrink pr-1.25 pl-0.75"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
+            {label}
+          </AppText>
+        )}
       </View>
     </View>
   );

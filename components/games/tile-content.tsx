@@ -21,6 +21,9 @@ const getOutlineClassName = cva("absolute -inset-1.25 rounded-[19px] border-cont
   },
 });
 
+/** In a narrower tile, a number and a worded badge together would hide the picture. */
+const MIN_WIDTH_FOR_TWO_BADGES = 100;
+
 export interface TileContentProps {
   item: ItemContent;
   layout: TileLayout;
@@ -33,14 +36,19 @@ export interface TileContentProps {
 
 export function TileContent({ item, layout, number, badge, outlineTone }: TileContentProps): ReactNode {
   const tone = outlineTone ?? badge?.tone;
+  const isCompact = number !== undefined && layout.tileWidth < MIN_WIDTH_FOR_TWO_BADGES;
 
   return (
     <View style={{ width: layout.tileWidth }}>
       <View>
         {tone !== undefined && <View className={getOutlineClassName({ tone })} />}
         <StoryImage picture={item} className="rounded-tile" style={{ height: layout.imageHeight }} />
-        {number !== undefined && <NumberBadge number={number} />}
-        {badge !== undefined && <TileBadge {...badge} />}
+        {number !== undefined && (
+          <View pointerEvents="none" className={isCompact ? "absolute -inset-2.5" : "absolute inset-0"}>
+            <NumberBadge number={number} />
+          </View>
+        )}
+        {badge !== undefined && <TileBadge {...badge} isIconOnly={isCompact} />}
       </View>
       {layout.captionHeight > 0 && (
         <View style={{ height: layout.captionHeight, paddingTop: CAPTION_PADDING }}>

@@ -2,8 +2,8 @@ export const GRID_GAP = 10;
 
 /** A photograph is cropped to fill its tile, so a tile's shape stays near the usual 4:3. */
 const MIN_ASPECT_RATIO = 1;
-const MAX_ASPECT_RATIO = 1.5;
-const SCROLLING_ASPECT_RATIO = 4 / 3;
+const MAX_ASPECT_RATIO = 1.7;
+const PHOTO_ASPECT_RATIO = 4 / 3;
 
 /** All lengths are in dp. */
 export interface GridConstraints {
@@ -53,11 +53,12 @@ function createLayout(
   };
 }
 
-export function getImageArea({ tileWidth, imageHeight }: GridLayout): number {
-  return tileWidth * imageHeight;
+/** Leaves out the width beyond a photograph's shape, which only crops it further. */
+export function getUsefulArea({ tileWidth, imageHeight }: GridLayout): number {
+  return Math.min(tileWidth, imageHeight * PHOTO_ASPECT_RATIO) * imageHeight;
 }
 
-/** Returns the layout with the largest images that shows every tile, or null when they would be too narrow. */
+/** Returns the layout with the largest images that shows every tile, or null when they would be too small. */
 export function findFittingLayout(constraints: GridConstraints): GridLayout | null {
   const { tileCount, width, height, minTileWidth, captionHeight } = constraints;
   let bestLayout: GridLayout | null = null;
@@ -67,7 +68,8 @@ export function findFittingLayout(constraints: GridConstraints): GridLayout | nu
     const tileWidth = Math.min(maxWidth, Math.floor(maxHeight * MAX_ASPECT_RATIO));
     const imageHeight = Math.min(maxHeight, Math.floor(maxWidth / MIN_ASPECT_RATIO));
     const layout = createLayout(constraints, columnCount, tileWidth, imageHeight);
-    if (tileWidth >= minTileWidth && (bestLayout === null || getImageArea(layout) > getImageArea(bestLayout))) {
+    const isLargeEnough = tileWidth >= minTileWidth && imageHeight >= minTileWidth / PHOTO_ASPECT_RATIO;
+    if (isLargeEnough && (bestLayout === null || getUsefulArea(layout) > getUsefulArea(bestLayout))) {
       bestLayout = layout;
     }
   }
@@ -79,7 +81,7 @@ function createScrollingLayout(constraints: GridConstraints): GridLayout {
   const { tileCount, width, minTileWidth } = constraints;
   const maxColumnCount = Math.max(1, Math.floor((width + GRID_GAP) / (minTileWidth + GRID_GAP)));
   const tileWidth = getCellLength(width, maxColumnCount);
-  const imageHeight = Math.round(tileWidth / SCROLLING_ASPECT_RATIO);
+  const imageHeight = Math.round(tileWidth / PHOTO_ASPECT_RATIO);
   return createLayout(constraints, Math.min(maxColumnCount, tileCount), tileWidth, imageHeight);
 }
 
@@ -89,7 +91,7 @@ export function computeGridLayout(constraints: GridConstraints): GridLayout {
 
 /** Returns a single row of tiles, for horizontal scrolling. */
 export function createRowLayout(constraints: GridConstraints, tileWidth: number): GridLayout {
-  return createLayout(constraints, constraints.tileCount, tileWidth, Math.round(tileWidth / SCROLLING_ASPECT_RATIO));
+  return createLayout(constraints, constraints.tileCount, tileWidth, Math.round(tileWidth / PHOTO_ASPECT_RATIO));
 }
 
 /** Returns the distance from the top of the grid to the row of the tile at `tileIndex`. */

@@ -2,7 +2,7 @@ import {
   computeGridLayout,
   createRowLayout,
   findFittingLayout,
-  getImageArea,
+  getUsefulArea,
   GRID_GAP,
   type GridConstraints,
   type GridLayout,
@@ -23,29 +23,29 @@ export interface OrderLayout {
 }
 
 function getLayoutScore({ slotLayout, trayLayout }: OrderLayout): number {
-  return getImageArea(slotLayout) * getImageArea(trayLayout);
+  return getUsefulArea(slotLayout) * getUsefulArea(trayLayout);
 }
 
-function listFittingLayouts(constraints: GridConstraints, trayWidth: number): OrderLayout[] {
+function listFittingLayouts(constraints: GridConstraints, trayConstraints: GridConstraints): OrderLayout[] {
   return SLOT_HEIGHT_FRACTIONS.flatMap((fraction) => {
     const slotLayout = findFittingLayout({ ...constraints, height: constraints.height * fraction });
     if (slotLayout === null) {
       return [];
     }
     const trayHeight = constraints.height - slotLayout.gridHeight;
-    const trayLayout = findFittingLayout({ ...constraints, width: trayWidth, height: trayHeight });
+    const trayLayout = findFittingLayout({ ...trayConstraints, height: trayHeight });
     return trayLayout === null ? [] : { slotLayout, trayLayout, isTrayScrollable: false };
   });
 }
 
-function createScrollableTrayLayout(constraints: GridConstraints, trayWidth: number): OrderLayout {
-  const { minTileWidth, height } = constraints;
+function createScrollableTrayLayout(constraints: GridConstraints, trayConstraints: GridConstraints): OrderLayout {
+  const { minTileWidth, width: trayWidth, height } = trayConstraints;
   const wholeTileCount = Math.max(
     1,
     Math.floor((trayWidth - PARTIAL_TILE_FRACTION * minTileWidth) / (minTileWidth + GRID_GAP)),
   );
   const tileWidth = Math.floor((trayWidth - wholeTileCount * GRID_GAP) / (wholeTileCount + PARTIAL_TILE_FRACTION));
-  const trayLayout = createRowLayout(constraints, tileWidth);
+  const trayLayout = createRowLayout(trayConstraints, tileWidth);
   const slotLayout = computeGridLayout({ ...constraints, height: height - trayLayout.gridHeight });
   return { slotLayout, trayLayout, isTrayScrollable: true };
 }
@@ -54,10 +54,10 @@ function createScrollableTrayLayout(constraints: GridConstraints, trayWidth: num
  * Divides `constraints.height` between the slots and the tray so that the pictures in both are as large as possible.
  * When both cannot be shown whole, the tray becomes one scrolling row, so that it stays in view below the slots.
  */
-export function computeOrderLayout(constraints: GridConstraints): OrderLayout {
-  const trayWidth = constraints.width - 2 * TRAY_PADDING;
-  const [bestLayout] = listFittingLayouts(constraints, trayWidth).sort(
+export function computeOrderLayout(constraints: GridConstraints, trayTileCount: number): OrderLayout {
+  const trayConstraints = { ...constraints, tileCount: trayTileCount, width: constraints.width - 2 * TRAY_PADDING };
+  const [bestLayout] = listFittingLayouts(constraints, trayConstraints).sort(
     (first, second) => getLayoutScore(second) - getLayoutScore(first),
   );
-  return bestLayout ?? createScrollableTrayLayout(constraints, trayWidth);
+  return bestLayout ?? createScrollableTrayLayout(constraints, trayConstraints);
 }

@@ -15,8 +15,9 @@ interface Slot {
 }
 
 export interface OrderRound {
-  /** Every item of the round in its tray order, placed or not. */
   shuffledItems: readonly ItemContent[];
+  /** The shuffled items that have a position in the tray, placed or not. A failed Check removes the correct ones. */
+  trayItems: readonly ItemContent[];
   /** An action keeps the identity of each slot that it does not change. */
   slots: readonly Slot[];
   selectedItem: ItemContent | null;
@@ -50,13 +51,19 @@ function hasExpectedImage(slot: Slot): boolean {
   return hasSameImage(slot.expectedItem, slot.placedItem);
 }
 
-/** `items` are in the expected order, and have at least two distinct images. */
-export function createOrderRound(items: readonly ItemContent[], random: RandomSource): OrderRound {
+function shuffleOutOfOrder(items: readonly ItemContent[], random: RandomSource): ItemContent[] {
   const shuffledItems = shuffleValues(items, random);
   const looksSolved = shuffledItems.every((item, index) => hasSameImage(item, items[index]));
+  // Only a sequence of identical images equals its rotation by one.
+  return looksSolved ? [...shuffledItems.slice(1), shuffledItems[0]] : shuffledItems;
+}
+
+/** `items` are in the expected order, and have at least two distinct images. */
+export function createOrderRound(items: readonly ItemContent[], random: RandomSource): OrderRound {
+  const shuffledItems = shuffleOutOfOrder(items, random);
   return {
-    // Only a sequence of identical images equals its rotation by one.
-    shuffledItems: looksSolved ? [...shuffledItems.slice(1), shuffledItems[0]] : shuffledItems,
+    shuffledItems,
+    trayItems: shuffledItems,
     slots: items.map((expectedItem) => ({ expectedItem, placedItem: null, result: null, isHelped: false })),
     selectedItem: null,
     rejectedItems: [],
@@ -111,15 +118,13 @@ function checkSlot(slot: Slot): Slot {
 }
 
 function checkRound(round: OrderRound): OrderRound {
-  const wrongSlots = round.slots.filter((slot) => !hasExpectedImage(slot));
-  const isSolved = wrongSlots.length === 0;
-  return {
-    ...round,
-    slots: round.slots.map(checkSlot),
-    rejectedItems: wrongSlots.flatMap((slot) => slot.placedItem ?? []),
-    highlightedIndex: isSolved ? null : round.slots.indexOf(wrongSlots[0]),
-    isSolved,
-  };
+  const slots = round.slots.map(checkSlot);
+  const rejectedItems = round.shuffledItems.filter((item) => slots.every((slot) => slot.placedItem !== item));
+  if (rejectedItems.length === 0) {
+    return { ...round, slots, isSolved: true };
+  }
+  const highlightedIndex = slots.findIndex((slot) => slot.result === "wrong");
+  return { ...round, slots, trayItems: rejectedItems, rejectedItems, highlightedIndex };
 }
 
 /** Fills and locks the first slot that lacks its picture. When there is none, the remaining step is Check. */

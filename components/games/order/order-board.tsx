@@ -13,15 +13,17 @@ import { OrderTray, useTrayChromeHeight } from "./order-tray";
 
 export function OrderBoard({ store }: { store: OrderStore }): ReactNode {
   const items = useObservableSelector(store.round, (round) => round.shuffledItems);
+  const trayTileCount = useObservableSelector(store.round, (round) => round.trayItems.length);
   const { width, height, isMeasured, onLayout } = useMeasuredSize();
   const tileMetrics = useTileMetrics(useShowsGameCaptions(items));
   const trayChromeHeight = useTrayChromeHeight();
-  const layout = computeOrderLayout({
+  const constraints = {
     tileCount: items.length,
     width: width - 2 * SCREEN_MARGIN,
     height: height - 2 * OUTLINE_PADDING - trayChromeHeight,
     ...tileMetrics,
-  });
+  };
+  const layout = computeOrderLayout(constraints, trayTileCount);
 
   return (
     <View className={mergeClassNames("flex-1", !isMeasured && "opacity-0")} onLayout={onLayout}>

@@ -9,6 +9,7 @@ import { type OrderLayout, TRAY_PADDING } from "@/domain/games/order-layout";
 import { getPictureName } from "@/domain/games/picture-name";
 import type { OrderStore } from "@/hooks/use-order-store";
 import { useObservableSelector } from "@/store/use-observable";
+import { EmptyTrayCue } from "./empty-tray-cue";
 import { OrderPrompt } from "./order-prompt";
 import { TrayTile } from "./tray-tile";
 
@@ -23,13 +24,14 @@ export function useTrayChromeHeight(): number {
 
 export function OrderTray({ store, layout }: { store: OrderStore; layout: OrderLayout }): ReactNode {
   const { trayLayout, isTrayScrollable } = layout;
-  const items = useObservableSelector(store.round, (round) => round.shuffledItems);
-  const tiles = items.map((item, index) => (
+  const shuffledItems = useObservableSelector(store.round, (round) => round.shuffledItems);
+  const trayItems = useObservableSelector(store.round, (round) => round.trayItems);
+  const tiles = trayItems.map((item) => (
     <TrayTile
       key={item.id}
       store={store}
       item={item}
-      pictureName={getPictureName(item, index)}
+      pictureName={getPictureName(item, shuffledItems.indexOf(item))}
       layout={trayLayout}
       hasPlaceholder={!isTrayScrollable}
     />
@@ -58,6 +60,7 @@ export function OrderTray({ store, layout }: { store: OrderStore; layout: OrderL
             <TileRows layout={trayLayout}>{tiles}</TileRows>
           </View>
         )}
+        <EmptyTrayCue store={store} />
       </View>
     </Card>
   );

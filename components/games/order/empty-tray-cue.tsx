@@ -1,0 +1,19 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { IconChip } from "@/components/ui/icon-chip";
+import { areAllSlotsFilled } from "@/domain/games/order-round";
+import type { OrderStore } from "@/hooks/use-order-store";
+import { useObservableSelector } from "@/store/use-observable";
+
+/** Covers the emptied tray with an arrow towards Check, for a user who cannot read the prompt. */
+export function EmptyTrayCue({ store }: { store: OrderStore }): ReactNode {
+  const isTrayEmpty = useObservableSelector(store.round, areAllSlotsFilled);
+
+  return (
+    isTrayEmpty && (
+      <View className="absolute inset-0 items-center justify-center rounded-card bg-card">
+        <IconChip icon="arrowDown" />
+      </View>
+    )
+  );
+}
