@@ -1,16 +1,10 @@
+import dayjs from "dayjs";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 
-function formatToday(): string {
-  const today = new Date();
-  // One format with all three parts has a comma on some systems.
-  const weekday = today.toLocaleDateString("en-GB", { weekday: "long" });
-  return `${weekday} ${today.toLocaleDateString("en-GB", { day: "numeric", month: "long" })}`;
-}
-
 export function TitleSuggestions({ onChoose }: { onChoose: (title: string) => void }): ReactNode {
-  const [today] = useState(formatToday);
+  const [today] = useState(() => dayjs().format("dddd D MMMM"));
 
   return (
     <View className="flex-row flex-wrap gap-2 pt-1">
