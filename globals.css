@@ -28,7 +28,13 @@
 
   --radius-card: 20px;
   --radius-tile: 14px;
+}
 
-  --shadow-card: 0 2px 10px rgba(40, 30, 10, 0.08);
-  --shadow-floating: 0 8px 24px rgba(40, 30, 10, 0.16);
+/* A --shadow-* token would compile to five native shadows, four of them transparent. */
+@utility shadow-card {
+  box-shadow: 0 2px 10px rgba(40, 30, 10, 0.08);
+}
+
+@utility shadow-floating {
+  box-shadow: 0 8px 24px rgba(40, 30, 10, 0.16);
 }

@@ -13,7 +13,14 @@ export default function RootLayout(): ReactNode {
 
   return (
     <AppProviders>
-      <Stack screenOptions={{ headerShown: false, animation: isMotionReduced ? "none" : "default" }} />
+      <Stack
+        screenOptions={{
+          headerShown: false,
+          animation: isMotionReduced ? "none" : "default",
+          // By default, iOS 26 leaves the screen when a finger slips to the right anywhere on it.
+          fullScreenGestureEnabled: false,
+        }}
+      />
     </AppProviders>
   );
 }

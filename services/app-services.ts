@@ -4,6 +4,7 @@ import { createPictureImporter, type PictureImporter } from "./picture-importer"
 import { createPlaybackService, type PlaybackService } from "./playback-service";
 import { createRecordingService, type RecordingService } from "./recording-service";
 import { createStorageServices, type StorageServices } from "./storage-services";
+import { createSymbolCatalog, type SymbolCatalog } from "./symbols/symbol-catalog";
 import { createTapFilter, type TapFilter } from "./tap-filter";
 
 export interface AppServices extends StorageServices, EditorServices {
@@ -11,6 +12,7 @@ export interface AppServices extends StorageServices, EditorServices {
   pictureImporter: PictureImporter;
   playbackService: PlaybackService;
   recordingService: RecordingService;
+  symbolCatalog: SymbolCatalog;
   tapFilter: TapFilter;
 }
 
@@ -27,6 +29,7 @@ export function createAppServices(platform: AppPlatform): AppServices {
     pictureImporter,
     playbackService,
     recordingService: createRecordingService(platform, playbackService),
+    symbolCatalog: createSymbolCatalog(platform, pictureImporter),
     tapFilter: createTapFilter(settings),
   };
 }

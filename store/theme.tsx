@@ -1,7 +1,8 @@
+import { DefaultTheme, ThemeProvider as NavigationThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
 import { createContext, type ReactNode, useEffect } from "react";
-import { ScopedVariables } from "uniwind";
+import { ScopedVariables, Uniwind } from "uniwind";
 import { createTheme, type Theme } from "@/domain/theme";
 import { useSetting } from "./settings";
 import { useRequiredContext } from "./use-required-context";
@@ -16,15 +17,28 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactNode 
   const variables = Object.fromEntries(
     Object.entries(theme.colors).map(([token, color]) => [`--color-${token}`, color]),
   );
+  // The native stack shows this background during transitions.
+  const navigationTheme = {
+    ...DefaultTheme,
+    dark: theme.isDark,
+    colors: { ...DefaultTheme.colors, background: backgroundColor },
+  };
 
   useEffect(() => {
     void setBackgroundColorAsync(backgroundColor);
   }, [backgroundColor]);
 
+  useEffect(() => {
+    // System pickers, the share sheet and scroll indicators follow this colour scheme.
+    Uniwind.setTheme(theme.isDark ? "dark" : "light");
+  }, [theme.isDark]);
+
   return (
     <ThemeContext value={theme}>
       <StatusBar style={theme.isDark ? "light" : "dark"} />
-      <ScopedVariables variables={variables}>{children}</ScopedVariables>
+      <NavigationThemeProvider value={navigationTheme}>
+        <ScopedVariables variables={variables}>{children}</ScopedVariables>
+      </NavigationThemeProvider>
     </ThemeContext>
   );
 }

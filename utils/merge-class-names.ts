@@ -1,8 +1,11 @@
 import { type ClassValue, clsx } from "clsx";
 import { extendTailwindMerge } from "tailwind-merge";
 
-const mergeTailwindClasses = extendTailwindMerge({
-  extend: { theme: { radius: ["card", "tile"], shadow: ["card", "floating"] } },
+const mergeTailwindClasses = extendTailwindMerge<"border-curve">({
+  extend: {
+    classGroups: { "border-curve": ["border-continuous"] },
+    theme: { radius: ["card", "tile"], shadow: ["card", "floating"] },
+  },
 });
 
 /** Joins class names. Of two that set the same property, the later one is kept. */

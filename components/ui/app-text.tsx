@@ -35,11 +35,13 @@ interface AppTextProps extends TextProps {
 export function AppText({ variant = "body", color = "foreground", style, ...textProps }: AppTextProps): ReactNode {
   const textStyle = useTextStyle(variant);
   const { colors } = useTheme();
+  // iOS does not shrink a fixed line height, so text that has one may never fit.
+  const lineHeight = textProps.adjustsFontSizeToFit ? undefined : textStyle.lineHeight;
 
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SIZE_MULTIPLIER}
-      style={[textStyle, { color: colors[color] }, style]}
+      style={[textStyle, { color: colors[color], lineHeight }, style]}
       {...textProps}
     />
   );

@@ -8,7 +8,7 @@ export function Spinner({ label }: { label: string }): ReactNode {
 
   return (
     <View className="grow items-center justify-center p-4">
-      <ActivityIndicator aria-label={label} size="large" color={colors.primary} />
+      <ActivityIndicator accessible accessibilityLabel={label} size="large" color={colors.primary} />
     </View>
   );
 }
