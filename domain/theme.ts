@@ -25,7 +25,7 @@ const LIGHT_COLORS = {
 const DARK_COLORS: typeof LIGHT_COLORS = {
   muted: "#C4C4CB",
   outline: "#97979F",
-  primary: "#9DB8FF",
+  primary: "#A8C1FF",
   "primary-tint": "#1B2542",
   correct: "#7FD9A0",
   "correct-tint": "#12301E",
