@@ -60,7 +60,7 @@ test("a restore succeeds on a second attempt after space was freed", async () =>
   const { services, backupUri } = await arrangeRestore();
   const stagedImport = await stageImport(services, backupUri);
   services.platform.storageFaults.fillStorageAfter(2);
-  await expect(stagedImport.addStories()).rejects.toThrow();
+  await expect(stagedImport.addStories()).rejects.toMatchObject({ name: "StorageWriteError" });
   services.platform.storageFaults.isStorageFull = false;
 
   await stagedImport.addStories();

@@ -1,0 +1,56 @@
+import type { ReactNode } from "react";
+import { SettingsPage } from "@/components/settings/settings-page";
+import { Button } from "@/components/ui/button";
+import { Notice } from "@/components/ui/notice";
+import { useArchiveSharing } from "@/hooks/use-archive-sharing";
+import { useBackup } from "@/hooks/use-backup";
+import { useStories } from "@/store/stories";
+import { LastBackupNotice } from "./last-backup-notice";
+import { LibrarySummaryCard } from "./library-summary-card";
+import { OmissionsNotice } from "./omissions-notice";
+import { RestoreLinkCard } from "./restore-link-card";
+import { TaskProgressCard } from "./task-progress-card";
+import { formatFileSize } from "./transfer-text";
+
+export function BackupScreen(): ReactNode {
+  const userStories = useStories().filter((story) => !story.isBuiltIn);
+  const { runner, state, lastBackupTime, createBackup } = useBackup();
+  const shareArchive = useArchiveSharing();
+  const hasStories = userStories.length > 0;
+
+  function renderFooter(): ReactNode {
+    if (state.status === "running") {
+      return (
+        <>
+          <TaskProgressCard icon="backup" label="Packing" runner={runner} />
+          <Button label="Cancel" icon="close" onPress={runner.cancelTask} />
+        </>
+      );
+    }
+    if (state.status === "succeeded") {
+      return <Button label="Save the file" icon="send" variant="primary" onPress={() => shareArchive(state.result)} />;
+    }
+    return <Button label="Back up" icon="backup" variant="primary" disabled={!hasStories} onPress={createBackup} />;
+  }
+
+  return (
+    <SettingsPage title="Backup" subtitle="Keep a copy off this phone." footer={renderFooter()}>
+      {state.status === "succeeded" && (
+        <>
+          <Notice
+            icon="checkCircle"
+            tone="correct"
+            title={`The file is ready (${formatFileSize(state.result.byteCount)})`}
+            message="Check that you saved it somewhere else, such as a cloud drive or a computer."
+          />
+          <OmissionsNotice omissions={state.result.omissions} />
+        </>
+      )}
+      {hasStories && lastBackupTime !== undefined && (
+        <LastBackupNotice lastBackupTime={lastBackupTime} userStories={userStories} />
+      )}
+      <LibrarySummaryCard userStories={userStories} />
+      {state.status !== "running" && <RestoreLinkCard />}
+    </SettingsPage>
+  );
+}
