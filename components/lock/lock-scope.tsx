@@ -29,7 +29,7 @@ const ACTION_GROUPS: { title: string; actions: { icon: IconName; label: string }
 export function LockScope(): ReactNode {
   return ACTION_GROUPS.map(({ title, actions }) => (
     <Section key={title} title={title}>
-      <Card className="gap-3 p-3.5">
+      <Card accessible tabIndex={0} className="gap-3 p-3.5">
         {actions.map(({ icon, label }) => (
           <View key={label} className="flex-row items-center gap-3">
             <Icon name={icon} color="primary" />

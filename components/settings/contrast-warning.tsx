@@ -28,7 +28,7 @@ export function ContrastWarning(): ReactNode {
         label={`Use ${colorName.toLowerCase()} text`}
         icon="palette"
         size="small"
-        className="grow"
+        className="grow gap-2 px-3"
         onPress={() => updateSettings({ textColor: TEXT_PALETTE[colorName] })}
       />
     </View>

@@ -11,10 +11,10 @@ interface InfoRowProps {
   paragraphs: readonly string[];
 }
 
-/** A read-only row of a Card. */
+/** A read-only row of a Card. It takes focus, so that a keyboard or a switch can scroll a page without controls. */
 export function InfoRow({ icon, tone, title, paragraphs }: InfoRowProps): ReactNode {
   return (
-    <View className="gap-2 p-3.5">
+    <View accessible tabIndex={0} className="gap-2 p-3.5">
       <View className="flex-row items-center gap-3">
         <IconChip icon={icon} tone={tone} size="small" />
         <AppText variant="label" className="flex-1">

@@ -9,8 +9,8 @@ import { useStory } from "@/store/stories";
 const SAMPLE_STORY_ID = "cake";
 const SAMPLE_CAPTION = { caption: "Bake the cake.", targetWord: "cake" };
 const PICTURE_BOUNDS = {
-  compact: { width: 104, height: 84 },
-  phone: { width: 148, height: 126 },
+  compact: { width: 96, height: 84 },
+  phone: { width: 136, height: 126 },
   tablet: { width: 264, height: 200 },
 };
 
@@ -26,7 +26,7 @@ export function PreviewCard(): ReactNode {
       accessible
       role="img"
       aria-label={`Preview: ${SAMPLE_CAPTION.caption}`}
-      className="flex-row items-center gap-2 border border-outline bg-background p-2"
+      className="flex-row items-center gap-1.5 border-2 border-border bg-background px-2 py-1.5"
     >
       {picture !== undefined && (
         <View className="justify-center" style={bounds}>

@@ -25,7 +25,7 @@ export function StorySection(): ReactNode {
         <RowDivider />
         <SwitchRow
           label="Show captions in games"
-          description="The words help as a clue."
+          description="The words give a clue."
           isOn={showCaptionsInGames}
           onChange={(isOn) => updateSettings({ showCaptionsInGames: isOn })}
         />
