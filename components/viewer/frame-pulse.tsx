@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect } from "react";
+import { type ReactNode, useEffect, useState } from "react";
 import Animated, {
   ReduceMotion,
   useAnimatedStyle,
@@ -17,7 +17,7 @@ const PEAK_SCALE_CHANGE = -0.04;
 const HALF_PULSE_TIMING = { duration: 250, reduceMotion: ReduceMotion.Never };
 
 interface FramePulseProps {
-  /** Each new non-null value pulses once. */
+  /** Each change to a non-null value pulses once. */
   playbackFailure: PlaybackFailure | null;
   /** The corner radius of `children`. */
   cornerRadius: number;
@@ -27,6 +27,7 @@ interface FramePulseProps {
 export function FramePulse({ playbackFailure, cornerRadius, children }: FramePulseProps): ReactNode {
   const frameColor = useSetting("frameColor");
   const scaleChange = useReducedMotion() ? 0 : PEAK_SCALE_CHANGE;
+  const [initialFailure] = useState(playbackFailure);
   const progress = useSharedValue(0);
   const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: 1 + progress.get() * scaleChange }] }));
   const fadeStyle = useAnimatedStyle(() => ({ opacity: progress.get() * PEAK_OUTLINE_OPACITY }));
@@ -38,12 +39,12 @@ export function FramePulse({ playbackFailure, cornerRadius, children }: FramePul
   } as const;
 
   useEffect(() => {
-    if (playbackFailure !== null) {
+    if (playbackFailure !== null && playbackFailure !== initialFailure) {
       progress.set(
         withSequence(ReduceMotion.Never, withTiming(1, HALF_PULSE_TIMING), withTiming(0, HALF_PULSE_TIMING)),
       );
     }
-  }, [playbackFailure, progress]);
+  }, [playbackFailure, initialFailure, progress]);
 
   return (
     <Animated.View style={scaleStyle}>

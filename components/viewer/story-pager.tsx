@@ -10,6 +10,8 @@ import { StoryPage } from "./story-page";
 
 /** Pages on each side that are mounted, so that their pictures are decoded. Two cover a double tap on Next. */
 const PRELOADED_PAGE_COUNT = 2;
+/** Android reports no end for a scroll that the system cancels, which would suspend auto-paging indefinitely. */
+const SCROLL_TIMEOUT_MS = 20_000;
 
 interface StoryPagerProps {
   items: readonly StoryItem[];
@@ -36,6 +38,11 @@ export function StoryPager(props: StoryPagerProps): ReactNode {
   useEffect(() => {
     onDraggingChange(isSwiping || isScrolling);
   }, [isSwiping, isScrolling, onDraggingChange]);
+
+  useEffect(() => {
+    const timeout = isScrolling ? setTimeout(() => setIsScrolling(false), SCROLL_TIMEOUT_MS) : undefined;
+    return () => clearTimeout(timeout);
+  }, [isScrolling]);
 
   function handlePicturePress(): void {
     if (!isSwiping) {

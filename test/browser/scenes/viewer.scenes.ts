@@ -36,9 +36,7 @@ defineScene("viewer-no-sound", async ({ app }) => {
 
 defineScene("viewer-speech-failure", async ({ app, page }) => {
   await openStory(app, buildStory());
-  await page.evaluate(() => {
-    speechSynthesis.speak = (utterance) => utterance.dispatchEvent(new Event("error"));
-  });
+  await app.setSpeechBehavior("fail");
   await app.pressButtons("Listen");
   await page.getByRole("alert").waitFor();
 });

@@ -1,0 +1,186 @@
+import { fireEvent, screen, within } from "@testing-library/react-native";
+import { Image } from "expo-image";
+import { advanceTime, getButton, pressButtons, renderApp } from "@/test/support/render-app";
+import { buildRecording } from "@/test/support/stories";
+import { getPositionText, renderViewer, swipePage } from "@/test/support/viewer";
+
+const CARD_TEXT = "I find speaking hard. Please give me time. Use short sentences. Ask yes or no questions.";
+
+function reportMissingPicture(name) {
+  fireEvent(within(getButton(name)).UNSAFE_getByType(Image), "error");
+}
+
+describe("paging", () => {
+  test("exposes only the current picture and its caption", async () => {
+    const { user } = await renderViewer();
+
+    await pressButtons(user, "Next");
+
+    expect(screen.getByRole("button", { name: /^Picture/ })).toHaveAccessibleName("Picture 2");
+    expect(screen.getByText(/^Step/)).toHaveTextContent("Step 2");
+  });
+
+  test("goes back one picture with Previous", async () => {
+    const { user } = await renderViewer();
+
+    await pressButtons(user, "Next", "Next", "Previous");
+
+    expect(getPositionText()).toBe("2 of 3");
+  });
+
+  test("disables Previous on the first picture", async () => {
+    await renderViewer();
+
+    expect(getButton("Previous")).toBeDisabled();
+  });
+
+  test("goes forward with a swipe to the left and back with a swipe to the right", async () => {
+    await renderViewer({ itemCount: 20 });
+
+    await swipePage(-200);
+    expect(getPositionText()).toBe("2 of 20");
+
+    await swipePage(200);
+    expect(getPositionText()).toBe("1 of 20");
+  });
+
+  test("stays in the story when the second tap of a double tap on Next hits Finish", async () => {
+    const { user } = await renderViewer({ itemCount: 2 });
+
+    await pressButtons(user, "Next");
+    await advanceTime(400);
+    await pressButtons(user, "Finish");
+
+    expect(getPositionText()).toBe("2 of 2");
+  });
+});
+
+describe("field report: repeated presses repeat an action", () => {
+  test.each([
+    ["short", "2 of 5"],
+    ["long", "2 of 5"],
+    ["off", "4 of 5"],
+  ])("with the filter %s, three taps on Next in 400 ms show picture %s", async (repeatedTapFilter, expectedText) => {
+    const { user } = await renderViewer({ itemCount: 5, settings: { repeatedTapFilter } });
+
+    // A simulated press lasts 130 ms.
+    await pressButtons(user, "Next", "Next", "Next");
+
+    expect(getPositionText()).toBe(expectedText);
+  });
+
+  test("accepts the next tap after the filter's interval", async () => {
+    const { user } = await renderViewer({ settings: { repeatedTapFilter: "short" } });
+
+    await pressButtons(user, "Next");
+    await advanceTime(600);
+    await pressButtons(user, "Next");
+
+    expect(getPositionText()).toBe("3 of 3");
+  });
+});
+
+describe("Show all", () => {
+  test("lists the whole sequence in order", async () => {
+    const { user } = await renderViewer();
+
+    await pressButtons(user, "Show all");
+
+    expect(screen.getAllByText(/^Step/).map((text) => text.props.children)).toEqual(["Step 1", "Step 2", "Step 3"]);
+  });
+
+  test("marks the current picture", async () => {
+    const { user } = await renderViewer();
+
+    await pressButtons(user, "Next", "Show all");
+
+    expect(screen.getByRole("button", { selected: true })).toHaveAccessibleName("Picture 2: Step 2");
+  });
+
+  test("returns to the picture that was tapped last", async () => {
+    const { user } = await renderViewer();
+
+    await pressButtons(user, "Show all", "Picture 3: Step 3", "Show one");
+
+    expect(getPositionText()).toBe("3 of 3");
+  });
+});
+
+describe("Talk", () => {
+  test("speaks each answer", async () => {
+    const answers = ["Yes", "No", "Not sure", "Please wait", "Say it again"];
+    const { user, platform } = await renderViewer();
+
+    await pressButtons(user, "Talk", ...answers);
+
+    expect(platform.speechSynthesizer.listSpokenTexts()).toEqual(answers);
+  });
+
+  test("interrupts the picture's recording with an answer", async () => {
+    const { user, platform } = await renderViewer({ items: [buildRecording(), {}] });
+
+    await pressButtons(user, "Listen", "Talk", "No");
+
+    expect(platform.audioPlayer.isPlaying()).toBe(false);
+  });
+
+  test("keeps the picture beside the answers and the card", async () => {
+    const { user } = await renderViewer();
+
+    await pressButtons(user, "Talk");
+    expect(getButton("Picture 1")).toBeVisible();
+
+    await pressButtons(user, "My card");
+    expect(getButton("Picture 1")).toBeVisible();
+  });
+
+  test("reads the listener's card aloud when it is tapped", async () => {
+    const { user, platform } = await renderViewer();
+
+    await pressButtons(user, "Talk", "My card", CARD_TEXT);
+
+    expect(platform.speechSynthesizer.listSpokenTexts()).toEqual([CARD_TEXT]);
+  });
+
+  test("returns to the same picture on Close", async () => {
+    const { user } = await renderViewer();
+
+    await pressButtons(user, "Next", "Talk", "Close");
+
+    expect(getPositionText()).toBe("2 of 3");
+  });
+});
+
+describe("a missing picture", () => {
+  test("still plays its sound", async () => {
+    const { user, platform } = await renderViewer();
+    reportMissingPicture("Picture 1");
+
+    await pressButtons(user, "Picture 1");
+
+    expect(platform.speechSynthesizer.listSpokenTexts()).toEqual(["Step 1"]);
+  });
+
+  test("offers no replacement in a built-in story", async () => {
+    const { user } = await renderApp();
+    await pressButtons(user, "Making jam");
+
+    reportMissingPicture("Picture 1");
+
+    expect(screen.getByText("Picture missing")).toBeOnTheScreen();
+    expect(screen.queryByText("Picture missing – replace")).not.toBeOnTheScreen();
+  });
+});
+
+test("uses the chosen frame colour, text colour and font size", async () => {
+  await renderViewer({ settings: { frameColor: "#C62828", textColor: "#12295C", fontSize: "XL" } });
+
+  expect(screen.getByTestId("picture-frame")).toHaveStyle({ backgroundColor: "#C62828" });
+  expect(screen.getByText("Step 1")).toHaveStyle({ color: "#12295C", fontSize: 42 });
+});
+
+test("says that a deleted story is not here", async () => {
+  await renderApp({ url: "/story/deleted" });
+
+  expect(screen.getByText("This story is not here")).toBeOnTheScreen();
+});
