@@ -2,6 +2,8 @@ import { fitSize, type ImageSize } from "./image";
 import type { ItemContent } from "./story";
 
 const PICTURE_WIDTH_RATIO = 0.52;
+/** Keeps about three rows on screen in landscape. */
+const PICTURE_HEIGHT_RATIO = 0.34;
 const MIN_PICTURE_WIDTH = 112;
 const MAX_PICTURE_WIDTH = 240;
 /** Holds the number badge above the sound badge on a panorama. */
@@ -18,15 +20,19 @@ interface OverviewRowLayout {
   pictureSize: ImageSize;
 }
 
-/** Divides `availableWidth` between an item's picture and its caption in a row of "Show all". */
-export function getOverviewRowLayout(item: ItemContent, availableWidth: number, fontSize: number): OverviewRowLayout {
+/** Lays out a row of "Show all". `bounds` holds the row's content width and the list's visible height. */
+export function getOverviewRowLayout(item: ItemContent, bounds: ImageSize, fontSize: number): OverviewRowLayout {
   const minCaptionWidth =
     fontSize * MIN_CAPTION_WIDTHS[item.caption.length > MAX_SHORT_CAPTION_LENGTH ? "long" : "short"];
-  const preferredWidth = Math.min(availableWidth * PICTURE_WIDTH_RATIO, MAX_PICTURE_WIDTH);
-  const remainingWidth = availableWidth - minCaptionWidth;
+  const preferredWidth = Math.min(
+    bounds.width * PICTURE_WIDTH_RATIO,
+    bounds.height * PICTURE_HEIGHT_RATIO,
+    MAX_PICTURE_WIDTH,
+  );
+  const remainingWidth = bounds.width - minCaptionWidth;
   const isStacked = remainingWidth < MIN_PICTURE_WIDTH;
   const pictureColumnWidth = isStacked
-    ? Math.min(availableWidth, MAX_PICTURE_WIDTH)
+    ? Math.min(bounds.width, MAX_PICTURE_WIDTH)
     : Math.min(preferredWidth, remainingWidth);
   const { width, height } = fitSize(
     { width: item.imageWidth, height: item.imageHeight },

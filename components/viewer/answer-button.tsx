@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { View } from "react-native";
 import { AppText } from "@/components/ui/app-text";
 import { BasePressable } from "@/components/ui/base-pressable";
 import { Icon } from "@/components/ui/icon";
@@ -37,18 +38,21 @@ export function AnswerButton({ text, icon, tone = "neutral", onSpeak }: AnswerBu
     <BasePressable
       label={text}
       className={mergeClassNames(
-        "flex-1 items-center justify-center rounded-card border-continuous p-1",
+        "flex-1 items-center justify-center rounded-card border-continuous px-2 py-1.5",
         isNarrow || hasSideColumn ? "min-h-16" : "min-h-21",
-        isLarge ? "flex-row gap-2.5 border-2" : "gap-0.5 border",
+        isLarge ? "flex-row gap-2.5 border-2" : "border",
         isSpeaking ? speaking : idle,
       )}
       filtersRepeatedTaps
       onPress={() => onSpeak(text)}
     >
       <Icon name={icon} color={contentColor} size={isLarge ? 32 : 28} />
-      <AppText variant={isLarge ? "heading" : "label"} color={contentColor} className="text-center">
-        {text}
-      </AppText>
+      {/* Growing keeps the icons of a row level when only some of its labels wrap. */}
+      <View className={isLarge ? undefined : "grow justify-center"}>
+        <AppText variant={isLarge ? "heading" : "label"} color={contentColor} className="text-center">
+          {text}
+        </AppText>
+      </View>
     </BasePressable>
   );
 }

@@ -17,17 +17,25 @@ const SPACING_WIDTH = 34;
 interface OverviewRowProps {
   item: StoryItem;
   width: number;
+  listHeight: number;
   isCurrent: boolean;
   playbackFailure: PlaybackFailure | null;
   onPress: () => void;
 }
 
-export function OverviewRow({ item, width, isCurrent, playbackFailure, onPress }: OverviewRowProps): ReactNode {
+export function OverviewRow({
+  item,
+  width,
+  listHeight,
+  isCurrent,
+  playbackFailure,
+  onPress,
+}: OverviewRowProps): ReactNode {
   const { fontSize } = useCaptionStyle("compact");
   const { fontScale } = useWindowDimensions();
   const { isStacked, pictureColumnWidth, pictureSize } = getOverviewRowLayout(
     item,
-    width - SPACING_WIDTH,
+    { width: width - SPACING_WIDTH, height: listHeight },
     fontSize * fontScale,
   );
   const pictureName = `Picture ${item.position + 1}`;

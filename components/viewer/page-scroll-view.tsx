@@ -1,31 +1,28 @@
 import { type ReactNode, useRef, useState } from "react";
-import { type NativeScrollEvent, type NativeSyntheticEvent, ScrollView } from "react-native";
+import { type NativeScrollEvent, type NativeSyntheticEvent, ScrollView, View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import { Button } from "@/components/ui/button";
-import { useMeasuredSize } from "@/hooks/use-measured-size";
+import { SCROLL_BUTTON_AREA_HEIGHT } from "@/domain/page-layout";
+import { mergeClassNames } from "@/utils/merge-class-names";
 
-/** One step scrolls less than the visible height, so that a line that was cut off is then shown whole. */
-const SCROLL_STEP_RATIO = 0.7;
 const END_TOLERANCE_DP = 4;
 
 interface PageScrollViewProps {
-  isOverflowing: boolean;
+  /** Null when the whole page fits. */
+  scrollStep: number | null;
+  /** False hides the content, whose picture would otherwise show at a wrong size for one frame. */
+  isMeasured: boolean;
   isCurrent: boolean;
   onScrollingChange: (isScrolling: boolean) => void;
   children: ReactNode;
 }
 
 /** Scrolls a page with a long caption. Its button shows that there is more to read, and works without a drag. */
-export function PageScrollView({
-  isOverflowing,
-  isCurrent,
-  onScrollingChange,
-  children,
-}: PageScrollViewProps): ReactNode {
+export function PageScrollView(props: PageScrollViewProps): ReactNode {
+  const { scrollStep, isMeasured, isCurrent, onScrollingChange, children } = props;
   const scrollViewRef = useRef<ScrollView>(null);
   const scrollOffsetRef = useRef(0);
   const [isAtEnd, setIsAtEnd] = useState(false);
-  const { height, onLayout } = useMeasuredSize();
   const isMotionReduced = useReducedMotion();
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
@@ -36,8 +33,8 @@ export function PageScrollView({
     );
   }
 
-  function scrollOneStep(): void {
-    const targetOffset = isAtEnd ? 0 : scrollOffsetRef.current + height * SCROLL_STEP_RATIO;
+  function scrollPage(distance: number): void {
+    const targetOffset = isAtEnd ? 0 : scrollOffsetRef.current + distance;
     scrollViewRef.current?.scrollTo({ y: targetOffset, animated: !isMotionReduced });
   }
 
@@ -45,28 +42,28 @@ export function PageScrollView({
     <>
       <ScrollView
         ref={scrollViewRef}
-        className="flex-1 touch-pan-y"
+        className={mergeClassNames("flex-1 touch-pan-y", !isMeasured && "opacity-0")}
         contentContainerClassName="grow"
         alwaysBounceVertical={false}
         scrollEventThrottle={50}
-        onLayout={onLayout}
         onScroll={handleScroll}
         onScrollBeginDrag={() => onScrollingChange(true)}
         onScrollEndDrag={() => onScrollingChange(false)}
       >
         {children}
       </ScrollView>
-      {isOverflowing && (
-        <Button
-          label={isAtEnd ? "Show picture" : "Read more"}
-          icon={isAtEnd ? "arrowUp" : "arrowDown"}
-          variant="tinted"
-          size="pill"
-          className="mt-1 self-center"
-          disabled={!isCurrent}
-          filtersRepeatedTaps
-          onPress={scrollOneStep}
-        />
+      {scrollStep !== null && (
+        <View className="items-center justify-end" style={{ minHeight: SCROLL_BUTTON_AREA_HEIGHT }}>
+          <Button
+            label={isAtEnd ? "Show picture" : "Read more"}
+            icon={isAtEnd ? "arrowUp" : "arrowDown"}
+            variant="tinted"
+            size="pill"
+            disabled={!isCurrent}
+            filtersRepeatedTaps
+            onPress={() => scrollPage(scrollStep)}
+          />
+        </View>
       )}
     </>
   );

@@ -8,7 +8,7 @@ import { useIsPlaying } from "@/hooks/use-playback";
 import { mergeClassNames } from "@/utils/merge-class-names";
 
 /** On a narrower picture the badge is small and has no word, so that it covers little. */
-const MIN_WIDTH_FOR_FULL_BADGE = 240;
+const MIN_WIDTH_FOR_FULL_BADGE = 260;
 
 const BADGE_STATES = {
   idle: { icon: "speaker", label: null, color: "white", className: "bg-black/65" },

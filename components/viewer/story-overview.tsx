@@ -39,6 +39,7 @@ export function StoryOverview({ items, index, playbackFailure, onPlay }: StoryOv
           <OverviewRow
             item={item}
             width={width - 2 * SIDE_MARGIN}
+            listHeight={height}
             isCurrent={item.position === index}
             playbackFailure={playbackFailure?.itemId === item.id ? playbackFailure : null}
             onPress={() => onPlay(item.position)}

@@ -1,20 +1,19 @@
 import { type ReactNode, useState } from "react";
-import { View } from "react-native";
-import { CaptionText } from "@/components/story/caption-text";
+import { useWindowDimensions, View } from "react-native";
+import { CaptionText, useCaptionStyle } from "@/components/story/caption-text";
 import { FramedPicture } from "@/components/story/framed-picture";
+import { MAX_FONT_SIZE_MULTIPLIER } from "@/components/ui/app-text";
 import { BasePressable } from "@/components/ui/base-pressable";
 import { Button } from "@/components/ui/button";
+import { getPageLayout, PICTURE_GAP } from "@/domain/page-layout";
 import { hasSound, type StoryItem } from "@/domain/story";
+import { useMeasuredSize } from "@/hooks/use-measured-size";
 import type { PlaybackFailure } from "@/hooks/use-story-viewer";
 import { FramePulse } from "./frame-pulse";
 import { PageScrollView } from "./page-scroll-view";
 import { SoundBadge } from "./sound-badge";
 
 const SIDE_MARGIN = 16;
-/** The least space above the picture, and between the picture and the caption. It holds the frame's pulse. */
-const MIN_GAP = 8;
-/** The picture shrinks to make room for the caption, down to this share of the page. Then the page scrolls. */
-const MIN_PICTURE_HEIGHT_RATIO = 0.42;
 
 interface StoryPageProps {
   item: StoryItem;
@@ -30,39 +29,42 @@ interface StoryPageProps {
 
 export function StoryPage(props: StoryPageProps): ReactNode {
   const { item, width, height, isCurrent, playbackFailure, onPlay, onReplace, onScrollingChange } = props;
-  const [captionHeight, setCaptionHeight] = useState(0);
+  const { height: captionHeight, isMeasured, onLayout: onCaptionLayout } = useMeasuredSize();
   const [missingUri, setMissingUri] = useState<string | null>(null);
-  const freeHeight = height - captionHeight - 2 * MIN_GAP;
-  const minPictureHeight = height * MIN_PICTURE_HEIGHT_RATIO;
-  const pictureBounds = { width: width - 2 * SIDE_MARGIN, height: Math.max(freeHeight, minPictureHeight) };
+  const { lineHeight } = useCaptionStyle();
+  const { fontScale } = useWindowDimensions();
+  const { maxPictureHeight, scrollStep } = getPageLayout({
+    pageHeight: height,
+    captionHeight: isMeasured ? captionHeight : 0,
+    lineHeight: lineHeight * Math.min(fontScale, MAX_FONT_SIZE_MULTIPLIER),
+  });
+  const pictureBounds = { width: width - 2 * SIDE_MARGIN, height: maxPictureHeight };
 
   return (
     <PageScrollView
-      isOverflowing={freeHeight < minPictureHeight}
+      scrollStep={scrollStep}
+      isMeasured={isMeasured}
       isCurrent={isCurrent}
       onScrollingChange={onScrollingChange}
     >
-      <View className="grow" style={{ minHeight: MIN_GAP }} />
-      <BasePressable
-        label={`Picture ${item.position + 1}`}
-        accessibilityHint={hasSound(item) ? "Plays its sound" : undefined}
-        disabled={!isCurrent}
-        className="self-center"
-        filtersRepeatedTaps
-        onPress={onPlay}
-      >
-        <FramePulse playbackFailure={playbackFailure} cornerRadius={26}>
-          <FramedPicture picture={item} bounds={pictureBounds} onMissing={() => setMissingUri(item.imageUri)}>
-            <SoundBadge item={item} hasFailed={playbackFailure !== null} />
-          </FramedPicture>
-        </FramePulse>
-      </BasePressable>
-      <View className="max-h-8 grow" style={{ minHeight: MIN_GAP }} />
-      <View
-        className="gap-2"
-        style={{ marginHorizontal: SIDE_MARGIN }}
-        onLayout={({ nativeEvent }) => setCaptionHeight(nativeEvent.layout.height)}
-      >
+      <View className="grow" style={{ minHeight: PICTURE_GAP }} />
+      <View className="items-center justify-center" style={scrollStep !== null && { minHeight: maxPictureHeight }}>
+        <BasePressable
+          label={`Picture ${item.position + 1}`}
+          accessibilityHint={hasSound(item) ? "Plays its sound" : undefined}
+          disabled={!isCurrent}
+          filtersRepeatedTaps
+          onPress={onPlay}
+        >
+          <FramePulse playbackFailure={playbackFailure} cornerRadius={26}>
+            <FramedPicture picture={item} bounds={pictureBounds} onMissing={() => setMissingUri(item.imageUri)}>
+              <SoundBadge item={item} hasFailed={playbackFailure !== null} />
+            </FramedPicture>
+          </FramePulse>
+        </BasePressable>
+      </View>
+      <View className="max-h-8 grow" style={{ minHeight: PICTURE_GAP }} />
+      <View className="gap-2" style={{ marginHorizontal: SIDE_MARGIN }} onLayout={onCaptionLayout}>
         {missingUri === item.imageUri && onReplace !== null && (
           <Button
             label="Picture missing – replace"

@@ -4,6 +4,9 @@ import { Button } from "@/components/ui/button";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { useWindowClass } from "@/hooks/use-window-class";
 
+/** A longer title needs the smaller size to fit two lines on a phone. */
+const MAX_LARGE_TITLE_LENGTH = 40;
+
 interface ViewerHeaderProps {
   title: string;
   isOverview: boolean;
@@ -11,7 +14,9 @@ interface ViewerHeaderProps {
 }
 
 export function ViewerHeader({ title, isOverview, onToggleOverview }: ViewerHeaderProps): ReactNode {
-  const { isNarrow, hasSideColumn } = useWindowClass();
+  const { isNarrow, hasSideColumn, isTablet } = useWindowClass();
+  const hasSmallTitle = isNarrow || hasSideColumn || (!isTablet && title.length > MAX_LARGE_TITLE_LENGTH);
+  const maxLineCount = isNarrow ? 1 : 2;
 
   return (
     <>
@@ -26,8 +31,8 @@ export function ViewerHeader({ title, isOverview, onToggleOverview }: ViewerHead
       </ScreenHeader>
       <AppText
         role="heading"
-        variant={isNarrow || hasSideColumn ? "subheading" : "heading"}
-        numberOfLines={isNarrow ? 1 : 2}
+        variant={hasSmallTitle ? "subheading" : "heading"}
+        numberOfLines={isOverview ? undefined : maxLineCount}
         className="mx-4 mb-1"
       >
         {title}

@@ -11,12 +11,16 @@ test.each([
   ({ captionLength, availableWidth, fontSize, isStacked }) => {
     const item = buildItem({ caption: "a".repeat(captionLength) });
 
-    expect(getOverviewRowLayout(item, availableWidth, fontSize).isStacked).toBe(isStacked);
+    expect(getOverviewRowLayout(item, { width: availableWidth, height: 700 }, fontSize).isStacked).toBe(isStacked);
   },
 );
 
 test("keeps the aspect ratio of a portrait photo", () => {
-  const { pictureSize } = getOverviewRowLayout(buildItem({ imageWidth: 900, imageHeight: 1600 }), 324, 21);
+  const { pictureSize } = getOverviewRowLayout(
+    buildItem({ imageWidth: 900, imageHeight: 1600 }),
+    { width: 324, height: 700 },
+    21,
+  );
 
   expect(pictureSize.width / pictureSize.height).toBeCloseTo(900 / 1600);
 });
