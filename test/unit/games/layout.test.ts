@@ -1,0 +1,50 @@
+import fc from "fast-check";
+import { computeGridLayout } from "@/domain/games/grid-layout";
+import { computeOrderLayout } from "@/domain/games/order-layout";
+import { PROPERTY_PARAMETERS } from "./arbitraries";
+
+const PHONE_CONSTRAINTS = { width: 358, height: 450, minTileWidth: 82, captionHeight: 0 };
+
+const constraintsArbitrary = fc.record({
+  tileCount: fc.integer({ min: 2, max: 22 }),
+  width: fc.integer({ min: 230, max: 1000 }),
+  height: fc.integer({ min: 150, max: 1000 }),
+  minTileWidth: fc.integer({ min: 80, max: 200 }),
+  captionHeight: fc.constantFrom(0, 51, 90),
+});
+
+function assertForAnyConstraints(assertConstraints) {
+  fc.assert(fc.property(constraintsArbitrary, assertConstraints), PROPERTY_PARAMETERS);
+}
+
+test("a grid is never wider than its space", () => {
+  assertForAnyConstraints((constraints) => {
+    expect(computeGridLayout(constraints).gridWidth).toBeLessThanOrEqual(constraints.width);
+  });
+});
+
+test("a grid scrolls rather than shrink its tiles below the minimum width", () => {
+  assertForAnyConstraints((constraints) => {
+    expect(computeGridLayout(constraints).tileWidth).toBeGreaterThanOrEqual(constraints.minTileWidth);
+  });
+});
+
+test("nine pictures form three columns on a phone", () => {
+  expect(computeGridLayout({ ...PHONE_CONSTRAINTS, tileCount: 9 })).toMatchObject({ columnCount: 3, tileWidth: 112 });
+});
+
+test("the slots and a tray that does not scroll fit the height together", () => {
+  assertForAnyConstraints((constraints) => {
+    const { slotLayout, trayLayout, isTrayScrollable } = computeOrderLayout(constraints, constraints.tileCount);
+    fc.pre(!isTrayScrollable);
+
+    expect(slotLayout.gridHeight + trayLayout.gridHeight).toBeLessThanOrEqual(constraints.height);
+  });
+});
+
+test("the slots grow when the tray has fewer pictures", () => {
+  const getSlotWidth = (trayTileCount) =>
+    computeOrderLayout({ ...PHONE_CONSTRAINTS, tileCount: 7 }, trayTileCount).slotLayout.tileWidth;
+
+  expect(getSlotWidth(2)).toBeGreaterThan(getSlotWidth(7));
+});
