@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { Button } from "@/components/ui/button";
+import { DoubleTapGuard } from "@/components/ui/double-tap-guard";
 import type { IconName } from "@/components/ui/icon-glyphs";
 import { type Exercise, isLastQuestion } from "@/domain/practice/exercise";
-import { DoubleTapGuard } from "./double-tap-guard";
 
 interface StepAction {
   label: string;

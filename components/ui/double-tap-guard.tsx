@@ -6,12 +6,14 @@ export const DOUBLE_TAP_INTERVAL_MS = 400;
 interface DoubleTapGuardProps {
   /** Identifies what a press on the children does. */
   actionId: string;
+  /** Set it for children that appear under the finger. */
+  guardsOnMount?: boolean;
   children: ReactNode;
 }
 
-/** Ignores touches briefly after `actionId` changes, so that the second tap of a double tap does not run the new action. */
-export function DoubleTapGuard({ actionId, children }: DoubleTapGuardProps): ReactNode {
-  const [enabledActionId, setEnabledActionId] = useState(actionId);
+/** Ignores touches briefly after `actionId` changes, so that a double tap does not also run the new action. */
+export function DoubleTapGuard({ actionId, guardsOnMount = false, children }: DoubleTapGuardProps): ReactNode {
+  const [enabledActionId, setEnabledActionId] = useState(guardsOnMount ? null : actionId);
 
   useEffect(() => {
     const timeout = setTimeout(() => setEnabledActionId(actionId), DOUBLE_TAP_INTERVAL_MS);
