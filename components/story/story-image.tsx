@@ -41,6 +41,7 @@ export function StoryImage({
           source={{ uri: mediaStore.resolveUri(picture.imageUri) }}
           recyclingKey={picture.imageUri}
           cachePolicy="memory"
+          loading="eager"
           contentFit={picture.source === "symbol" ? "contain" : fit}
           accessibilityLabel=""
           draggable={false}
