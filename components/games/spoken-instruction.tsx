@@ -13,7 +13,8 @@ interface SpokenInstructionProps {
 export function SpokenInstruction({ instruction, spokenText }: SpokenInstructionProps): ReactNode {
   const { speakText } = usePlayback();
   const isSpeaking = useIsPlaying(spokenText);
-  const { isNarrow } = useWindowClass();
+  const { isNarrow, hasSideColumn } = useWindowClass();
+  const wideVariant = hasSideColumn ? "subheading" : "heading";
 
   return (
     <BasePressable
@@ -24,7 +25,7 @@ export function SpokenInstruction({ instruction, spokenText }: SpokenInstruction
       className="min-h-12 flex-row items-center gap-2"
     >
       <Icon name={isSpeaking ? "waveform" : "speaker"} size={isNarrow ? 24 : 30} color="primary" />
-      <AppText variant={isNarrow ? "label" : "heading"} className="flex-1">
+      <AppText variant={isNarrow ? "label" : wideVariant} className="flex-1">
         {instruction}
       </AppText>
     </BasePressable>

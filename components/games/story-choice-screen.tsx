@@ -7,6 +7,7 @@ import { ScreenHeader } from "@/components/ui/screen-header";
 import { ScreenTitle } from "@/components/ui/screen-title";
 import type { ActivityId, EligibilityRule } from "@/domain/games/activity";
 import type { Story } from "@/domain/story";
+import { useWindowClass } from "@/hooks/use-window-class";
 import { useStories } from "@/store/stories";
 import { ACTIVITIES } from "./activities";
 import { StoryChoiceCard } from "./story-choice-card";
@@ -26,9 +27,10 @@ export function StoryChoiceScreen({
   children,
 }: StoryChoiceScreenProps): ReactNode {
   const stories = useStories();
+  const { hasSideColumn } = useWindowClass();
 
   return (
-    <Screen header={<ScreenHeader />}>
+    <Screen header={<ScreenHeader />} footer={hasSideColumn && children}>
       <FlashList
         data={stories}
         keyExtractor={(story) => story.id}
@@ -41,7 +43,7 @@ export function StoryChoiceScreen({
         ListHeaderComponent={
           <View className="gap-4 px-4 pt-1 pb-1.5">
             <ScreenTitle title={ACTIVITIES[activityId].title} />
-            {children}
+            {!hasSideColumn && children}
             <AppText role="heading" variant="label" color="muted" className="px-1">
               Choose a story
             </AppText>

@@ -18,7 +18,8 @@ interface SuccessScreenProps {
 }
 
 export function SuccessScreen({ message, storyId, items, onPlayAgain }: SuccessScreenProps): ReactNode {
-  const buttonClassName = useWindowClass().isNarrow ? "grow" : "flex-1";
+  const { isNarrow, hasSideColumn } = useWindowClass();
+  const buttonClassName = isNarrow || hasSideColumn ? "grow" : "min-w-[48%] grow";
 
   return (
     <Screen

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { AppText } from "@/components/ui/app-text";
 import { Icon } from "@/components/ui/icon";
 import type { IconName } from "@/components/ui/icon-glyphs";
+import { mergeClassNames } from "@/utils/merge-class-names";
 
 export type TileTone = "primary" | "correct" | "destructive" | "warning" | "neutral";
 
@@ -25,17 +26,35 @@ export interface TileBadgeProps {
   tone: TileTone;
 }
 
+interface BadgePlacementProps {
+  /** Whether the badge extends over the tile's outline, where it hides less of a small picture. */
+  overlapsOutline: boolean;
+  isIconOnly: boolean;
+}
+
 /** An icon and a word in the bottom right corner of a picture. The tile's accessible name repeats the word. */
-export function TileBadge({ icon, label, tone, isIconOnly }: TileBadgeProps & { isIconOnly: boolean }): ReactNode {
+export function TileBadge({
+  icon,
+  label,
+  tone,
+  overlapsOutline,
+  isIconOnly,
+}: TileBadgeProps & BadgePlacementProps): ReactNode {
   return (
-    <View aria-hidden className="absolute inset-x-0.75 bottom-0.75 items-end">
+    <View
+      aria-hidden
+      className={mergeClassNames(
+        "absolute items-end",
+        overlapsOutline ? "-inset-x-1.25 -bottom-1.25" : "inset-x-1 bottom-1",
+      )}
+    >
       <View className={getBadgeClassName({ tone })}>
         <Icon name={icon} size={18} color="on-accent" />
         {!isIconOnly && (
           <AppText
             variant="label"
             color="on-accent"
-            className="shrink pr-1.25 pl-0.75"
+            className="shrink pr-1 pl-0.5"
             numberOfLines={1}
             adjustsFontSizeToFit
           >

@@ -1,12 +1,10 @@
 import { useWindowDimensions } from "react-native";
 import { MAX_FONT_SIZE_MULTIPLIER, type TextVariant, useTextStyle } from "@/components/ui/app-text";
-import type { GridConstraints } from "@/domain/games/grid-layout";
+import { type GridConstraints, MIN_TILE_WIDTH } from "@/domain/games/grid-layout";
 
 export const CAPTION_LINE_COUNT = 2;
 export const CAPTION_PADDING = 5;
 
-/** Below it, a photograph is hard to recognise. */
-const MIN_TILE_WIDTH = 80;
 /** In multiples of the font size: the width of a one-word badge, and of a caption line with a long word. */
 const MIN_BADGE_WIDTH_EM = 4.8;
 const MIN_CAPTION_WIDTH_EM = 6.5;

@@ -1,9 +1,11 @@
 export const GRID_GAP = 10;
+/** In a narrower tile, a photograph is hard to recognise. */
+export const MIN_TILE_WIDTH = 80;
 
 /** A photograph is cropped to fill its tile, so a tile's shape stays near the usual 4:3. */
 const MIN_ASPECT_RATIO = 1;
 const MAX_ASPECT_RATIO = 1.7;
-const PHOTO_ASPECT_RATIO = 4 / 3;
+export const PHOTO_ASPECT_RATIO = 4 / 3;
 
 /** All lengths are in dp. */
 export interface GridConstraints {
@@ -37,7 +39,7 @@ function getTotalLength(cellLength: number, cellCount: number): number {
   return cellLength * cellCount + GRID_GAP * (cellCount - 1);
 }
 
-function createLayout(
+export function createGridLayout(
   { tileCount, captionHeight }: GridConstraints,
   columnCount: number,
   tileWidth: number,
@@ -67,7 +69,7 @@ export function findFittingLayout(constraints: GridConstraints): GridLayout | nu
     const maxHeight = getCellLength(height, Math.ceil(tileCount / columnCount)) - captionHeight;
     const tileWidth = Math.min(maxWidth, Math.floor(maxHeight * MAX_ASPECT_RATIO));
     const imageHeight = Math.min(maxHeight, Math.floor(maxWidth / MIN_ASPECT_RATIO));
-    const layout = createLayout(constraints, columnCount, tileWidth, imageHeight);
+    const layout = createGridLayout(constraints, columnCount, tileWidth, imageHeight);
     const isLargeEnough = tileWidth >= minTileWidth && imageHeight >= minTileWidth / PHOTO_ASPECT_RATIO;
     if (isLargeEnough && (bestLayout === null || getUsefulArea(layout) > getUsefulArea(bestLayout))) {
       bestLayout = layout;
@@ -82,16 +84,11 @@ function createScrollingLayout(constraints: GridConstraints): GridLayout {
   const maxColumnCount = Math.max(1, Math.floor((width + GRID_GAP) / (minTileWidth + GRID_GAP)));
   const tileWidth = getCellLength(width, maxColumnCount);
   const imageHeight = Math.round(tileWidth / PHOTO_ASPECT_RATIO);
-  return createLayout(constraints, Math.min(maxColumnCount, tileCount), tileWidth, imageHeight);
+  return createGridLayout(constraints, Math.min(maxColumnCount, tileCount), tileWidth, imageHeight);
 }
 
 export function computeGridLayout(constraints: GridConstraints): GridLayout {
   return findFittingLayout(constraints) ?? createScrollingLayout(constraints);
-}
-
-/** Returns a single row of tiles, for horizontal scrolling. */
-export function createRowLayout(constraints: GridConstraints, tileWidth: number): GridLayout {
-  return createLayout(constraints, constraints.tileCount, tileWidth, Math.round(tileWidth / PHOTO_ASPECT_RATIO));
 }
 
 /** Returns the distance from the top of the grid to the row of the tile at `tileIndex`. */

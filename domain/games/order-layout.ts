@@ -1,29 +1,30 @@
 import {
   computeGridLayout,
-  createRowLayout,
+  createGridLayout,
   findFittingLayout,
   getUsefulArea,
   GRID_GAP,
   type GridConstraints,
   type GridLayout,
+  MIN_TILE_WIDTH,
+  PHOTO_ASPECT_RATIO,
 } from "./grid-layout";
 
 /** The tray is a card, so its grid is narrower than the slots' by this much on each side. */
 export const TRAY_PADDING = 10;
 
-/** The shares of the height that are tried for the slots: 0.2 to 0.6. */
-const SLOT_HEIGHT_FRACTIONS = Array.from({ length: 21 }, (_fraction, index) => 0.2 + index * 0.02);
+/** The shares of the height that are tried for the slots: 0.2 to 0.8. */
+const SLOT_HEIGHT_FRACTIONS = Array.from({ length: 31 }, (_fraction, index) => 0.2 + index * 0.02);
 /** A tile that is cut off at the edge shows that the tray scrolls. */
-const PARTIAL_TILE_FRACTION = 0.7;
+const PARTIAL_TILE_FRACTION = 0.2;
+const MAX_TRAY_ROW_HEIGHT_FRACTION = 0.45;
+/** The minimum size of a touch target. */
+const MIN_IMAGE_HEIGHT = 48;
 
 export interface OrderLayout {
   slotLayout: GridLayout;
   trayLayout: GridLayout;
   isTrayScrollable: boolean;
-}
-
-function getLayoutScore({ slotLayout, trayLayout }: OrderLayout): number {
-  return getUsefulArea(slotLayout) * getUsefulArea(trayLayout);
 }
 
 function listFittingLayouts(constraints: GridConstraints, trayConstraints: GridConstraints): OrderLayout[] {
@@ -38,15 +39,31 @@ function listFittingLayouts(constraints: GridConstraints, trayConstraints: GridC
   });
 }
 
-function createScrollableTrayLayout(constraints: GridConstraints, trayConstraints: GridConstraints): OrderLayout {
-  const { minTileWidth, width: trayWidth, height } = trayConstraints;
+function createTrayRowLayout(constraints: GridConstraints): GridLayout {
+  const { tileCount, width, height, minTileWidth, captionHeight } = constraints;
+  const visibleWidth = width + TRAY_PADDING;
   const wholeTileCount = Math.max(
     1,
-    Math.floor((trayWidth - PARTIAL_TILE_FRACTION * minTileWidth) / (minTileWidth + GRID_GAP)),
+    Math.floor((visibleWidth - PARTIAL_TILE_FRACTION * minTileWidth) / (minTileWidth + GRID_GAP)),
   );
-  const tileWidth = Math.floor((trayWidth - wholeTileCount * GRID_GAP) / (wholeTileCount + PARTIAL_TILE_FRACTION));
-  const trayLayout = createRowLayout(trayConstraints, tileWidth);
-  const slotLayout = computeGridLayout({ ...constraints, height: height - trayLayout.gridHeight });
+  const tileWidth = Math.floor((visibleWidth - wholeTileCount * GRID_GAP) / (wholeTileCount + PARTIAL_TILE_FRACTION));
+  const maxImageHeight = Math.max(MIN_IMAGE_HEIGHT, height * MAX_TRAY_ROW_HEIGHT_FRACTION - captionHeight);
+  const imageHeight = Math.floor(Math.min(tileWidth / PHOTO_ASPECT_RATIO, maxImageHeight));
+  return createGridLayout(constraints, tileCount, tileWidth, imageHeight);
+}
+
+/** Where fewer than two rows of slots would be in view, the slots give up their captions. The tray keeps them. */
+function computeSlotLayout(constraints: GridConstraints): GridLayout {
+  const layout = computeGridLayout(constraints);
+  const requiredHeight = Math.min(layout.gridHeight, 2 * (layout.imageHeight + layout.captionHeight));
+  return requiredHeight <= constraints.height
+    ? layout
+    : computeGridLayout({ ...constraints, minTileWidth: MIN_TILE_WIDTH, captionHeight: 0 });
+}
+
+function createScrollableTrayLayout(constraints: GridConstraints, trayConstraints: GridConstraints): OrderLayout {
+  const trayLayout = createTrayRowLayout(trayConstraints);
+  const slotLayout = computeSlotLayout({ ...constraints, height: constraints.height - trayLayout.gridHeight });
   return { slotLayout, trayLayout, isTrayScrollable: true };
 }
 
@@ -56,6 +73,9 @@ function createScrollableTrayLayout(constraints: GridConstraints, trayConstraint
  */
 export function computeOrderLayout(constraints: GridConstraints, trayTileCount: number): OrderLayout {
   const trayConstraints = { ...constraints, tileCount: trayTileCount, width: constraints.width - 2 * TRAY_PADDING };
+  // A sum of logarithms favours even sizes over a few large pictures.
+  const getLayoutScore = ({ slotLayout, trayLayout }: OrderLayout): number =>
+    constraints.tileCount * Math.log(getUsefulArea(slotLayout)) + trayTileCount * Math.log(getUsefulArea(trayLayout));
   const [bestLayout] = listFittingLayouts(constraints, trayConstraints).sort(
     (first, second) => getLayoutScore(second) - getLayoutScore(first),
   );

@@ -48,3 +48,12 @@ test("the slots grow when the tray has fewer pictures", () => {
 
   expect(getSlotWidth(2)).toBeGreaterThan(getSlotWidth(7));
 });
+
+test("the slots give up their captions where less than two rows would be in view", () => {
+  const constraints = { tileCount: 20, width: 288, height: 300, minTileWidth: 117, captionHeight: 53 };
+
+  expect(computeOrderLayout(constraints, 20)).toMatchObject({
+    slotLayout: { captionHeight: 0 },
+    trayLayout: { captionHeight: 53 },
+  });
+});
