@@ -4,6 +4,7 @@ import { CaptionText } from "@/components/story/caption-text";
 import { FramedPicture } from "@/components/story/framed-picture";
 import { BasePressable } from "@/components/ui/base-pressable";
 import { Button } from "@/components/ui/button";
+import { DoubleTapGuard } from "@/components/ui/double-tap-guard";
 import { Screen } from "@/components/ui/screen";
 import { getPictureName } from "@/domain/games/picture-name";
 import type { ItemContent } from "@/domain/story";
@@ -48,13 +49,15 @@ export function EnlargedPictureOverlay({
       <Screen
         footer={
           <>
-            <Button
-              label="Another picture"
-              icon="arrowRight"
-              size="medium"
-              filtersRepeatedTaps
-              onPress={() => setIndex((index + 1) % items.length)}
-            />
+            <DoubleTapGuard actionId="next" guardsOnMount>
+              <Button
+                label="Another picture"
+                icon="arrowRight"
+                size="medium"
+                filtersRepeatedTaps
+                onPress={() => setIndex((index + 1) % items.length)}
+              />
+            </DoubleTapGuard>
             <Button label="Close" icon="close" variant="primary" size="main" filtersRepeatedTaps onPress={onClose} />
           </>
         }

@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { Button } from "@/components/ui/button";
 import { ButtonRow } from "@/components/ui/button-row";
+import { DoubleTapGuard } from "@/components/ui/double-tap-guard";
 import { Screen } from "@/components/ui/screen";
 import type { ItemContent } from "@/domain/story";
 import { useWindowClass } from "@/hooks/use-window-class";
@@ -27,15 +28,17 @@ export function SuccessScreen({ message, storyId, items, onPlayAgain }: SuccessS
       footer={
         <>
           <Button label="Play again" icon="repeat" variant="primary" filtersRepeatedTaps onPress={onPlayAgain} />
-          <ButtonRow>
-            <Button
-              label="View story"
-              icon="story"
-              className={buttonClassName}
-              onPress={() => router.push({ pathname: "/story/[storyId]", params: { storyId } })}
-            />
-            <Button label="Home" icon="home" className={buttonClassName} onPress={() => router.dismissTo("/")} />
-          </ButtonRow>
+          <DoubleTapGuard actionId="leave" guardsOnMount>
+            <ButtonRow>
+              <Button
+                label="View story"
+                icon="story"
+                className={buttonClassName}
+                onPress={() => router.push({ pathname: "/story/[storyId]", params: { storyId } })}
+              />
+              <Button label="Home" icon="home" className={buttonClassName} onPress={() => router.dismissTo("/")} />
+            </ButtonRow>
+          </DoubleTapGuard>
         </>
       }
     >

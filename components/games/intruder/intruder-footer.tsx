@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { HelpButtons } from "@/components/games/help-buttons";
 import { useEnlargedPicture } from "@/components/games/use-enlarged-picture";
 import { Button } from "@/components/ui/button";
+import { DoubleTapGuard } from "@/components/ui/double-tap-guard";
 import { hasMarkedTile } from "@/domain/games/intruder-round";
 import type { IntruderStore } from "@/hooks/use-intruder-store";
 import { useObservableSelector } from "@/store/use-observable";
@@ -10,6 +11,7 @@ export function IntruderFooter({ store }: { store: IntruderStore }): ReactNode {
   const showsResults = useObservableSelector(store.round, (round) => round.phase === "checked");
   const canCheck = useObservableSelector(store.round, hasMarkedTile);
   const showEnlargedPicture = useEnlargedPicture();
+  const mainActionType = showsResults ? "retry" : "check";
 
   function enlargeLastTappedPicture(): Promise<void> {
     const { tiles, lastToggledItem } = store.round.getValue();
@@ -20,15 +22,17 @@ export function IntruderFooter({ store }: { store: IntruderStore }): ReactNode {
   return (
     <>
       <HelpButtons onHint={() => store.dispatch({ type: "hint" })} onEnlarge={enlargeLastTappedPicture} />
-      <Button
-        label={showsResults ? "Try again" : "Check"}
-        icon={showsResults ? "repeat" : "check"}
-        variant="primary"
-        size="main"
-        disabled={!showsResults && !canCheck}
-        filtersRepeatedTaps
-        onPress={() => store.dispatch({ type: showsResults ? "retry" : "check" })}
-      />
+      <DoubleTapGuard actionId={mainActionType}>
+        <Button
+          label={showsResults ? "Try again" : "Check"}
+          icon={showsResults ? "repeat" : "check"}
+          variant="primary"
+          size="main"
+          disabled={!showsResults && !canCheck}
+          filtersRepeatedTaps
+          onPress={() => store.dispatch({ type: mainActionType })}
+        />
+      </DoubleTapGuard>
     </>
   );
 }
