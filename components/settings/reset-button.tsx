@@ -14,7 +14,7 @@ export function ResetButton(): ReactNode {
     const isConfirmed = await confirmAction({
       icon: "repeat",
       title: "Reset the settings?",
-      message: isLocked ? "Your stories stay. The supporter lock stays on." : "Your stories stay.",
+      message: isLocked ? "Your stories and the lock stay." : "Your stories stay.",
       confirmLabel: "Reset",
       cancelLabel: "Keep settings",
       cancelIcon: "check",
