@@ -41,3 +41,47 @@ defineScene("home-storage-full", async ({ app, page }) => {
 defineScene("home-unreadable-records", ({ app }) => app.openApp({ records: { "story:corrupt": "{", draft: "{" } }));
 
 defineScene("link-not-found", ({ app }) => app.openApp({ url: "/unknown" }));
+
+defineScene("home-recovered-pictures", async ({ app, page }) => {
+  await app.openApp({ stories: [buildStory()] });
+  await page.evaluate(() =>
+    Object.keys(localStorage).forEach((key) => key !== "settings" && localStorage.removeItem(key)),
+  );
+  await app.restartApp();
+  await app.getButton("Add to my stories").waitFor();
+});
+
+defineScene("launch-loading", async ({ app, page }) => {
+  await app.openApp();
+  await page.addInitScript(() => {
+    Cache.prototype.keys = () => new Promise(() => {});
+  });
+  await page.reload();
+  await page.getByRole("progressbar").waitFor();
+});
+
+defineScene("launch-storage-full", async ({ app, page }) => {
+  await page.addInitScript(() => {
+    Cache.prototype.put = () => Promise.reject(new Error("The quota is exceeded"));
+  });
+  await app.openApp();
+});
+
+defineScene("launch-failed", async ({ app, page }) => {
+  await page.addInitScript(() => {
+    Storage.prototype.getItem = () => {
+      throw new Error("The store cannot be read");
+    };
+  });
+  await app.openApp();
+});
+
+defineScene("render-error", async ({ app, page }) => {
+  await app.openApp();
+  // The viewer calls matchAll to render a caption, and Home does not.
+  await page.evaluate("String.prototype.matchAll = undefined");
+  await app.pressButtons("Making jam");
+  await page.getByText("Something went wrong").waitFor();
+  // React logs the injected error.
+  app.errorMessages.length = 0;
+});
