@@ -9,6 +9,7 @@ const transformedPackages = [
   "@gorhom",
   "double-metaphone",
   "p-map",
+  "@zip.js",
   "unzipit",
 ];
 
@@ -18,6 +19,8 @@ const sharedConfig = {
     "^@/(.*)$": "<rootDir>/$1",
     // Metro bundles this source too; the worklets of the compiled build capture whole modules.
     "^@gorhom/bottom-sheet$": "@gorhom/bottom-sheet/src/index.ts",
+    // The package exports this entry point to `import` only.
+    "^@zip.js/zip.js/(.*)$": "<rootDir>/node_modules/@zip.js/zip.js/$1",
   },
   modulePathIgnorePatterns: ["<rootDir>/.cache", "<rootDir>/dev/dist"],
   setupFilesAfterEnv: ["<rootDir>/test/support/set-up-tests.ts"],

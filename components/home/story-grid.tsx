@@ -15,6 +15,8 @@ import { StoryCard } from "./story-card";
 /** At text scale 1, a narrower cell cannot hold the picture count beside "More". */
 const MIN_CELL_WIDTH = 175;
 const MAX_COLUMN_COUNT = 3;
+/** A list that another screen covered is laid out again before it can scroll to a row. */
+const LAYOUT_DELAY_MS = 150;
 
 type GridEntry = Story | "heading" | "invitation";
 
@@ -41,10 +43,14 @@ export function StoryGrid({ header }: { header: ReactNode }): ReactNode {
   const isFocused = useIsFocused();
 
   useEffect(() => {
-    if (isFocused && lastSavedIndex !== -1 && revealedStoryRef.current !== lastSavedStory) {
+    if (!isFocused || lastSavedIndex === -1 || revealedStoryRef.current === lastSavedStory) {
+      return;
+    }
+    const timeout = setTimeout(() => {
       revealedStoryRef.current = lastSavedStory;
       void listRef.current?.scrollToIndex({ index: lastSavedIndex, viewPosition: 0.5 });
-    }
+    }, LAYOUT_DELAY_MS);
+    return () => clearTimeout(timeout);
   }, [isFocused, lastSavedIndex, lastSavedStory]);
 
   function renderEntry({ item: entry }: { item: GridEntry }): ReactElement {
