@@ -17,7 +17,7 @@ img { position: absolute; top: 0; left: 0; width: 100%; height: 100%; object-fit
 .missing { margin: auto; font-size: 14pt; color: #57534C; }
 figcaption { display: flex; align-items: baseline; gap: 3mm; margin-top: 3mm; font-size: 17pt; }
 figcaption p { flex: 1; min-width: 0; white-space: pre-line; }
-.long-captions figcaption { font-size: 13pt; }
+.long-captions figcaption { font-size: 14pt; }
 footer p { margin-top: 2mm; font-size: 9pt; color: #57534C; }
 
 .sheet figure { border: 1pt solid #C9C4BB; border-radius: 4mm; }
@@ -26,7 +26,7 @@ footer p { margin-top: 2mm; font-size: 9pt; color: #57534C; }
 
 .cards h1 { font-size: 14pt; }
 .cards figure { min-height: 75mm; border: 1pt dashed #57534C; }
-.cards.long-captions figure { min-height: 100mm; }
+.cards.long-captions figure { min-height: 110mm; }
 .cards .picture { flex: 1; min-height: 28mm; }
 .cards figcaption { text-align: center; }
 `;

@@ -1,13 +1,19 @@
 import { fireEvent, screen, within } from "@testing-library/react-native";
 import { Image } from "expo-image";
+import { parseImageBytes } from "@/test/fakes/image-codec";
+import { choosePicture } from "@/test/support/editor";
 import { advanceTime, getButton, pressButtons, renderApp } from "@/test/support/render-app";
 import { buildRecording } from "@/test/support/stories";
 import { getPositionText, renderViewer, swipePage } from "@/test/support/viewer";
 
 const CARD_TEXT = "I find speaking hard. Please give me time. Use short sentences. Ask yes or no questions.";
 
-function reportMissingPicture(name) {
-  fireEvent(within(getButton(name)).UNSAFE_getByType(Image), "error");
+function getImage(pictureName) {
+  return within(getButton(pictureName)).UNSAFE_getByType(Image);
+}
+
+function reportMissingPicture(pictureName) {
+  fireEvent(getImage(pictureName), "error");
 }
 
 describe("paging", () => {
@@ -152,6 +158,22 @@ describe("Talk", () => {
 });
 
 describe("a missing picture", () => {
+  test("is replaced through the editor", async () => {
+    const { user, platform, story, restartApp } = await renderViewer();
+    await platform.fileStore.deleteFile(platform.fileStore.documentDirectoryUri + story.items[0].imageUri);
+    platform.imagePicker.galleryPhotos = [{ name: "replacement" }];
+    reportMissingPicture("Picture 1");
+
+    await pressButtons(user, "Picture missing – replace", "Edit");
+    await choosePicture(user, "Replace picture 1", "Gallery");
+    await pressButtons(user, "Save");
+    await restartApp();
+    await pressButtons(user, story.title);
+
+    const shownBytes = await platform.fileStore.readFile(getImage("Picture 1").props.source.uri);
+    expect(parseImageBytes(shownBytes).name).toBe("replacement");
+  });
+
   test("still plays its sound", async () => {
     const { user, platform } = await renderViewer();
     reportMissingPicture("Picture 1");
