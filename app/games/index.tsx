@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
+import { View } from "react-native";
 import { ActivityCard } from "@/components/games/activity-card";
 import { Button } from "@/components/ui/button";
 import { Screen } from "@/components/ui/screen";
@@ -7,8 +8,11 @@ import { ScreenHeader } from "@/components/ui/screen-header";
 import { ScreenScrollView } from "@/components/ui/screen-scroll-view";
 import { ScreenTitle } from "@/components/ui/screen-title";
 import { Section } from "@/components/ui/section";
+import { useWindowClass } from "@/hooks/use-window-class";
 
 export default function GamesRoute(): ReactNode {
+  const cardsClassName = useWindowClass().isTablet ? "flex-row gap-3" : "gap-3";
+
   return (
     <Screen
       header={
@@ -20,13 +24,17 @@ export default function GamesRoute(): ReactNode {
       <ScreenScrollView>
         <ScreenTitle title="Games" />
         <Section title="Play">
-          <ActivityCard activityId="order" />
-          <ActivityCard activityId="intruder" />
+          <View className={cardsClassName}>
+            <ActivityCard activityId="order" />
+            <ActivityCard activityId="intruder" />
+          </View>
         </Section>
         <Section title="Practise">
-          <ActivityCard activityId="listen" />
-          <ActivityCard activityId="name" />
-          <ActivityCard activityId="tell" />
+          <View className={cardsClassName}>
+            <ActivityCard activityId="listen" />
+            <ActivityCard activityId="name" />
+            <ActivityCard activityId="tell" />
+          </View>
         </Section>
       </ScreenScrollView>
     </Screen>

@@ -3,12 +3,24 @@ import type { ReactNode } from "react";
 import { Card } from "@/components/ui/card";
 import { LinkRow } from "@/components/ui/link-row";
 import type { ActivityId } from "@/domain/games/activity";
+import { useWindowClass } from "@/hooks/use-window-class";
 import { ACTIVITIES } from "./activities";
+import { ActivityTile } from "./activity-tile";
 
 export function ActivityCard({ activityId }: { activityId: ActivityId }): ReactNode {
-  const { title, description, icon, tone } = ACTIVITIES[activityId];
+  const { isTablet } = useWindowClass();
+  const activity = ACTIVITIES[activityId];
+  const { title, description, icon, tone } = activity;
 
-  return (
+  function openStoryChoice(): void {
+    router.push(`/games/${activityId}`);
+  }
+
+  return isTablet ? (
+    <Card className="flex-1">
+      <ActivityTile activity={activity} onPress={openStoryChoice} />
+    </Card>
+  ) : (
     <Card>
       <LinkRow
         label={title}
@@ -16,7 +28,7 @@ export function ActivityCard({ activityId }: { activityId: ActivityId }): ReactN
         icon={icon}
         tone={tone}
         chipSize="large"
-        onPress={() => router.push(`/games/${activityId}`)}
+        onPress={openStoryChoice}
       />
     </Card>
   );

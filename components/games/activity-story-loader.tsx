@@ -12,7 +12,7 @@ interface ActivityStoryLoaderProps {
   children: (story: Story) => ReactNode;
 }
 
-/** Repeats the story choice's check in an activity's route, which a link can open with any `storyId`. */
+/** Resolves an activity route's `storyId`, and repeats the story choice's check, whose result may be pending or stale. */
 export function ActivityStoryLoader({ storyId, eligibilityRule, children }: ActivityStoryLoaderProps): ReactNode {
   const story = useStory(storyId);
 

@@ -17,6 +17,8 @@ export const TRAY_PADDING = 10;
 const SLOT_HEIGHT_FRACTIONS = Array.from({ length: 31 }, (_fraction, index) => 0.2 + index * 0.02);
 /** A tile that is cut off at the edge shows that the tray scrolls. */
 const PARTIAL_TILE_FRACTION = 0.2;
+/** The tray empties during play, so larger tray pictures are not worth smaller slots beyond this ratio. */
+const MAX_TRAY_TO_SLOT_AREA_RATIO = 1.6;
 const MAX_TRAY_ROW_HEIGHT_FRACTION = 0.45;
 /** The minimum size of a touch target. */
 const MIN_IMAGE_HEIGHT = 48;
@@ -25,6 +27,13 @@ export interface OrderLayout {
   slotLayout: GridLayout;
   trayLayout: GridLayout;
   isTrayScrollable: boolean;
+}
+
+/** Sums the logarithm of each picture's area, which favours even sizes over a few large pictures. */
+function getLayoutScore({ slotLayout, trayLayout }: OrderLayout, slotCount: number, trayTileCount: number): number {
+  const slotArea = getUsefulArea(slotLayout);
+  const trayTileArea = Math.min(getUsefulArea(trayLayout), MAX_TRAY_TO_SLOT_AREA_RATIO * slotArea);
+  return slotCount * Math.log(slotArea) + trayTileCount * Math.log(trayTileArea);
 }
 
 function listFittingLayouts(constraints: GridConstraints, trayConstraints: GridConstraints): OrderLayout[] {
@@ -73,11 +82,9 @@ function createScrollableTrayLayout(constraints: GridConstraints, trayConstraint
  */
 export function computeOrderLayout(constraints: GridConstraints, trayTileCount: number): OrderLayout {
   const trayConstraints = { ...constraints, tileCount: trayTileCount, width: constraints.width - 2 * TRAY_PADDING };
-  // A sum of logarithms favours even sizes over a few large pictures.
-  const getLayoutScore = ({ slotLayout, trayLayout }: OrderLayout): number =>
-    constraints.tileCount * Math.log(getUsefulArea(slotLayout)) + trayTileCount * Math.log(getUsefulArea(trayLayout));
+  const getScore = (layout: OrderLayout): number => getLayoutScore(layout, constraints.tileCount, trayTileCount);
   const [bestLayout] = listFittingLayouts(constraints, trayConstraints).sort(
-    (first, second) => getLayoutScore(second) - getLayoutScore(first),
+    (first, second) => getScore(second) - getScore(first),
   );
   return bestLayout ?? createScrollableTrayLayout(constraints, trayConstraints);
 }
