@@ -1,4 +1,5 @@
 import { act, screen, userEvent } from "@testing-library/react-native";
+import { router } from "expo-router";
 import { renderRouter } from "expo-router/testing-library";
 import { ServicesProvider } from "@/store/services";
 import { createFakePlatform } from "@/test/fakes/fake-platform";
@@ -9,10 +10,15 @@ export async function advanceTime(durationMs = 0) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-async function launchApp(platform, initialUrl) {
+async function launchApp(platform, url) {
   const wrapper = ({ children }) => <ServicesProvider platform={platform}>{children}</ServicesProvider>;
-  renderRouter("./app", { initialUrl, wrapper });
+  renderRouter("./app", { initialUrl: url, wrapper });
   await advanceTime();
+  // app/+native-intent.ts opens Home for every launch link that is not a file.
+  if (url !== "/" && url.startsWith("/")) {
+    act(() => router.push(url));
+    await advanceTime();
+  }
 }
 
 /**
