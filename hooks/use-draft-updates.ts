@@ -6,7 +6,7 @@ import { useServices } from "@/store/services";
 import { useToast } from "@/store/toast";
 import { STORAGE_FULL_ADVICE } from "./use-error-toast";
 
-const FAILURE_MESSAGE = "Your changes cannot be saved yet.";
+export const DRAFT_WRITE_FAILURE_MESSAGE = "Your changes cannot be saved yet.";
 
 interface DraftUpdates {
   updateDraft(update: (draft: Draft) => Draft): void;
@@ -22,7 +22,7 @@ export function useDraftUpdates(): DraftUpdates {
   function clearFailure(): void {
     if (isFailureReportedRef.current) {
       isFailureReportedRef.current = false;
-      dismissToast(FAILURE_MESSAGE);
+      dismissToast(DRAFT_WRITE_FAILURE_MESSAGE);
     }
   }
 
@@ -30,7 +30,7 @@ export function useDraftUpdates(): DraftUpdates {
   function reportFailure(error: unknown): void {
     if (error instanceof StorageWriteError && !isFailureReportedRef.current) {
       isFailureReportedRef.current = true;
-      showToast({ tone: "error", message: `${FAILURE_MESSAGE} ${STORAGE_FULL_ADVICE}` });
+      showToast({ tone: "error", message: `${DRAFT_WRITE_FAILURE_MESSAGE} ${STORAGE_FULL_ADVICE}` });
     }
   }
 

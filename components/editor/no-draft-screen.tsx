@@ -8,7 +8,7 @@ export function NoDraftScreen(): ReactNode {
     <MessageScreen
       icon="edit"
       title="There is nothing to edit here"
-      message="Choose a story on Home, or make a new one."
+      message="Your stories are on the Home screen."
       action={{ label: "Home", icon: "home", onPress: () => router.dismissTo("/") }}
     />
   );

@@ -1,14 +1,15 @@
 import { type ReactNode, useRef } from "react";
 import { type ScrollView, useWindowDimensions, View } from "react-native";
+import { ButtonRow } from "@/components/ui/button-row";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
-import { ScreenScrollView } from "@/components/ui/screen-scroll-view";
 import { Section } from "@/components/ui/section";
 import { useFieldScroll } from "@/hooks/use-field-scroll";
 import { useItemRecording } from "@/hooks/use-item-recording";
 import { useTextScale } from "@/hooks/use-text-scale";
 import { useWindowClass } from "@/hooks/use-window-class";
 import { CaptionField } from "./caption-field";
+import { EditorScrollView } from "./editor-scroll-view";
 import { IntruderCard } from "./intruder-card";
 import { PictureEditorFooter } from "./picture-editor-footer";
 import { PicturePreview } from "./picture-preview";
@@ -33,7 +34,6 @@ export function PictureEditorScreen({ itemId, isRecordingAll }: PictureEditorScr
   const { hasSideColumn } = useWindowClass();
   const textScale = useTextScale() * fontScale;
   const hasHeaderTools = !hasSideColumn && width >= MIN_WIDTH_FOR_HEADER_TOOLS * textScale;
-  const tools = <PictureTools itemId={itemId} />;
   const preview = <PicturePreview itemId={itemId} />;
   const voiceSection = <VoiceSection itemId={itemId} recording={recording} />;
 
@@ -41,29 +41,33 @@ export function PictureEditorScreen({ itemId, isRecordingAll }: PictureEditorScr
     <Screen
       header={
         <>
-          <ScreenHeader>{hasHeaderTools && tools}</ScreenHeader>
+          <ScreenHeader>{hasHeaderTools && <PictureTools itemId={itemId} buttonClassName="px-3" />}</ScreenHeader>
           {hasSideColumn && <View className="grow justify-center px-4">{preview}</View>}
         </>
       }
       footer={<PictureEditorFooter itemId={itemId} isRecordingAll={isRecordingAll} />}
     >
-      <ScreenScrollView
+      <EditorScrollView
         key={itemId}
         ref={scrollViewRef}
-        contentContainerClassName="gap-3"
+
         onLayout={onScrollViewLayout}
       >
         {!hasSideColumn && preview}
         {/* A recording that starts by itself must be in view without scrolling. */}
         {isRecordingAll && voiceSection}
-        {!hasHeaderTools && <View className="flex-row flex-wrap justify-center gap-2">{tools}</View>}
+        {!hasHeaderTools && (
+          <ButtonRow>
+            <PictureTools itemId={itemId} buttonClassName="grow" />
+          </ButtonRow>
+        )}
         <CaptionField itemId={itemId} events={fieldEvents} />
         {!isRecordingAll && voiceSection}
         <Section title="Games">
           <TargetWordCard itemId={itemId} />
           <IntruderCard itemId={itemId} />
         </Section>
-      </ScreenScrollView>
+      </EditorScrollView>
     </Screen>
   );
 }

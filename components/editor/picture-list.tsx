@@ -18,8 +18,8 @@ export function PictureList(): ReactNode {
   return (
     <View className="gap-3">
       <MissingPictureNotice missingImageUris={missingImageUris} />
-      <View className="-mb-1 flex-row flex-wrap items-center justify-between gap-2">
-        <AppText role="heading" variant="label" color="muted" className="px-1">
+      <View className="-mb-1 flex-row flex-wrap items-center gap-2">
+        <AppText role="heading" variant="label" color="muted" className="grow-[100] px-1">
           {formatCount(itemIds.length, "picture")}
         </AppText>
         <RecordAllButton />

@@ -10,7 +10,7 @@ import { useDraft, useDraftItem, useDraftPicture } from "@/store/draft";
 import { ReplaceMissingButton } from "./replace-missing-button";
 
 /** The share of the window's height that the picture may take. */
-const HEIGHT_FRACTIONS = { aboveFields: 0.27, sideColumn: 0.55 };
+const HEIGHT_FRACTIONS = { phone: 0.26, tablet: 0.34, sideColumn: 0.55 };
 /** Leaves room for the number on a panorama. */
 const MIN_IMAGE_SIDE = 48;
 
@@ -22,8 +22,9 @@ export function PicturePreview({ itemId }: { itemId: string }): ReactNode {
   const itemCount = useDraft((draft) => draft.items.length);
   const [missingImageUri, setMissingImageUri] = useState<string | null>(null);
   const { width: maxWidth, onLayout } = useMeasuredSize();
-  const { hasSideColumn } = useWindowClass();
-  const maxHeight = useWindowDimensions().height * HEIGHT_FRACTIONS[hasSideColumn ? "sideColumn" : "aboveFields"];
+  const { hasSideColumn, isTablet } = useWindowClass();
+  const deviceClass = isTablet ? "tablet" : "phone";
+  const maxHeight = useWindowDimensions().height * HEIGHT_FRACTIONS[hasSideColumn ? "sideColumn" : deviceClass];
   const { width, height } = fitSize({ width: imageWidth, height: imageHeight }, { width: maxWidth, height: maxHeight });
 
   return (

@@ -7,7 +7,7 @@ import { moveItem, removeItem } from "@/domain/draft";
 import { useDraftUpdates } from "@/hooks/use-draft-updates";
 import { useDraftPicture } from "@/store/draft";
 
-const BUTTON_STYLE = { variant: "subtle", size: "small", className: "grow" } as const;
+const BUTTON_STYLE = { variant: "subtle", size: "small", className: "grow gap-0.5 px-1" } as const;
 
 interface PictureRowActionsProps {
   itemId: string;

@@ -5,7 +5,7 @@ import { useDraftItem } from "@/store/draft";
 import { useServices } from "@/store/services";
 import { usePictureSources } from "./use-picture-sources";
 
-export function PictureTools({ itemId }: { itemId: string }): ReactNode {
+export function PictureTools({ itemId, buttonClassName }: { itemId: string; buttonClassName: string }): ReactNode {
   const { itemMediaEditor } = useServices();
   const imageUri = useDraftItem(itemId, (item) => item.imageUri);
   const { chooseSource } = usePictureSources();
@@ -17,8 +17,14 @@ export function PictureTools({ itemId }: { itemId: string }): ReactNode {
 
   return (
     <>
-      <Button label="Rotate" icon="rotate" size="pill" className="px-3" onPress={rotatePicture} />
-      <Button label="Replace" icon="replace" size="pill" className="px-3" onPress={() => chooseSource(itemId)} />
+      <Button label="Rotate" icon="rotate" size="pill" className={buttonClassName} onPress={rotatePicture} />
+      <Button
+        label="Replace"
+        icon="replace"
+        size="pill"
+        className={buttonClassName}
+        onPress={() => chooseSource(itemId)}
+      />
     </>
   );
 }

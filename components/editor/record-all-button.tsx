@@ -22,6 +22,7 @@ export function RecordAllButton(): ReactNode {
       icon="microphone"
       variant="tinted"
       size="pill"
+      className="grow"
       disabled={hasPendingChanges}
       onPress={() => router.push({ pathname: "/editor/picture/[itemId]", params: { itemId, mode: "recordAll" } })}
     />

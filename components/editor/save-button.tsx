@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { Keyboard } from "react-native";
 import { Button } from "@/components/ui/button";
+import { DRAFT_WRITE_FAILURE_MESSAGE } from "@/hooks/use-draft-updates";
 import { useErrorToast } from "@/hooks/use-error-toast";
 import { useServices } from "@/store/services";
 import { useToast } from "@/store/toast";
@@ -15,7 +16,7 @@ export function SaveButton({ disabled }: { disabled: boolean }): ReactNode {
     Keyboard.dismiss();
     // The last recording may still be on its way into the draft. If it fails, the editor stays open with its toast.
     if (await draftTasks.waitForTasks()) {
-      dismissToast();
+      dismissToast(DRAFT_WRITE_FAILURE_MESSAGE);
       await runWithErrorToast("The story was not saved.", storyEditor.saveDraft);
     }
   }

@@ -8,12 +8,12 @@ import { FooterHint } from "./footer-hint";
 import { ImportProgress } from "./import-progress";
 import { SaveButton } from "./save-button";
 import { ITEM_LIMIT_MESSAGE } from "./use-photo-import";
-import { PICTURE_SOURCES, usePictureSources } from "./use-picture-sources";
+import { usePictureSources } from "./use-picture-sources";
 
 export function StoryEditorFooter({ onAddPicture }: { onAddPicture: () => void }): ReactNode {
   const itemCount = useDraft((draft) => draft.items.length);
   const saveRequirement = useDraft(describeSaveRequirement);
-  const { openSource, chooseSource } = usePictureSources();
+  const { chooseSource } = usePictureSources();
   const isFull = itemCount === MAX_ITEM_COUNT;
 
   function addPicture(): Promise<void> {
@@ -23,21 +23,6 @@ export function StoryEditorFooter({ onAddPicture }: { onAddPicture: () => void }
 
   return (
     <ImportProgress>
-      {itemCount === 0 && (
-        <ButtonRow>
-          {PICTURE_SOURCES.map(({ value, label, icon }) => (
-            <Button
-              key={value}
-              label={label}
-              icon={icon}
-              variant="tinted"
-              size="stacked"
-              className="flex-1"
-              onPress={() => openSource(value, null)}
-            />
-          ))}
-        </ButtonRow>
-      )}
       {isFull && <FooterHint text={ITEM_LIMIT_MESSAGE} />}
       {saveRequirement !== null && <FooterHint text={saveRequirement} />}
       <ButtonRow>

@@ -1,16 +1,16 @@
 import { type ReactNode, useRef, useState } from "react";
-import type { ScrollView } from "react-native";
+import { type ScrollView, View } from "react-native";
 import { OpenFileButton } from "@/components/transfer/open-file-button";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
-import { ScreenScrollView } from "@/components/ui/screen-scroll-view";
 import { ScreenTitle } from "@/components/ui/screen-title";
-import { StatusMessage } from "@/components/ui/status-message";
-import { MIN_ITEM_COUNT } from "@/domain/story";
 import { useFieldScroll } from "@/hooks/use-field-scroll";
+import { useWindowClass } from "@/hooks/use-window-class";
 import { useDraft } from "@/store/draft";
 import { useServices } from "@/store/services";
 import { EditorExitGuard } from "./editor-exit-guard";
+import { EditorScrollView } from "./editor-scroll-view";
+import { EmptyStory } from "./empty-story";
 import { PictureList } from "./picture-list";
 import { StoryEditorFooter } from "./story-editor-footer";
 import { TitleField } from "./title-field";
@@ -24,6 +24,8 @@ export function StoryEditorScreen(): ReactNode {
   const { onScrollViewLayout, fieldEvents } = useFieldScroll(scrollViewRef);
   /** Infinity until "Add picture" is pressed: the first pictures of a story leave its title in view. */
   const revealedItemCountRef = useRef(Infinity);
+  const { hasSideColumn } = useWindowClass();
+  const title = <ScreenTitle title={isNewStory ? "New story" : "Edit story"} />;
 
   function expectAddedPictures(): void {
     revealedItemCountRef.current = itemCount;
@@ -38,29 +40,20 @@ export function StoryEditorScreen(): ReactNode {
 
   return (
     <Screen
-      header={<ScreenHeader>{isNewStory && itemCount === 0 && <OpenFileButton />}</ScreenHeader>}
+      header={
+        <>
+          <ScreenHeader>{isNewStory && itemCount === 0 && <OpenFileButton />}</ScreenHeader>
+          {hasSideColumn && <View className="px-4 pt-1">{title}</View>}
+        </>
+      }
       footer={<StoryEditorFooter onAddPicture={expectAddedPictures} />}
     >
       <EditorExitGuard />
-      <ScreenScrollView
-        ref={scrollViewRef}
-        contentContainerClassName="gap-3"
-        onLayout={onScrollViewLayout}
-        onContentSizeChange={revealAddedPictures}
-      >
-        <ScreenTitle title={isNewStory ? "New story" : "Edit story"} />
+      <EditorScrollView ref={scrollViewRef} onLayout={onScrollViewLayout} onContentSizeChange={revealAddedPictures}>
+        {!hasSideColumn && title}
         <TitleField events={fieldEvents} />
-        {itemCount === 0 ? (
-          <StatusMessage
-            icon="gallery"
-            title={`Add ${MIN_ITEM_COUNT} or more pictures`}
-            message="Take a photo, or choose some."
-            className="mt-2 rounded-card border-2 border-dashed border-outline"
-          />
-        ) : (
-          <PictureList />
-        )}
-      </ScreenScrollView>
+        {itemCount === 0 ? <EmptyStory /> : <PictureList />}
+      </EditorScrollView>
     </Screen>
   );
 }

@@ -11,22 +11,23 @@ export function TargetWordCard({ itemId }: { itemId: string }): ReactNode {
   const targetWord = useDraftItem(itemId, (item) => resolveTargetWord(item.caption, item.targetWord));
   const words = [...new Set(listCaptionWords(caption))];
 
+  if (words.length === 0) {
+    return null;
+  }
   return (
     <Card className="gap-2.5 px-3.5 py-3">
       <View>
         <AppText variant="label">Word to practise</AppText>
         <AppText variant="detail" color="muted">
-          {words.length === 0 ? "Write a caption first." : "Tap a word for “Name it”."}
+          Tap a word for “Name it”.
         </AppText>
       </View>
-      {words.length > 0 && (
-        <View className="flex-row flex-wrap gap-2">
-          {/* The index keeps the chip of a word that is being typed mounted. */}
-          {words.map((word, index) => (
-            <WordChip key={index} itemId={itemId} word={word} isSelected={word === targetWord} />
-          ))}
-        </View>
-      )}
+      <View className="flex-row flex-wrap gap-2">
+        {/* The index keeps the chip of a word that is being typed mounted. */}
+        {words.map((word, index) => (
+          <WordChip key={index} itemId={itemId} word={word} isSelected={word === targetWord} />
+        ))}
+      </View>
     </Card>
   );
 }

@@ -32,6 +32,13 @@ export function VoiceSection({ itemId, recording }: { itemId: string; recording:
 
   return (
     <Section title="Voice">
+      {isMicrophoneDenied && (
+        <PermissionNotice
+          icon="microphoneOff"
+          title="The microphone is not allowed"
+          message="To record, allow it in the phone's settings. Captions still work."
+        />
+      )}
       {isRecording ? (
         <Card className="px-3.5 pt-1 pb-3.5">
           <View className="min-h-13 justify-center">
@@ -58,13 +65,6 @@ export function VoiceSection({ itemId, recording }: { itemId: string; recording:
             />
           </ButtonRow>
         </Card>
-      )}
-      {isMicrophoneDenied && (
-        <PermissionNotice
-          icon="microphoneOff"
-          title="The microphone is not allowed"
-          message="To record, allow it in the phone's settings. Captions still work."
-        />
       )}
     </Section>
   );

@@ -93,13 +93,23 @@ defineScene("editor-draft-notice", async ({ app }) => {
 
 defineEditorScene("picture-editor-unrecorded", buildStory({ items: [{}, {}] }), "Edit picture 2");
 defineEditorScene("picture-editor-recorded", buildLunchStory(), "Edit picture 1");
-defineEditorScene("picture-editor-recording", buildLunchStory(), "Edit picture 2", "Record");
-defineEditorScene("picture-editor-record-all", buildStory(), "Record all");
 defineEditorScene("picture-editor-delete-dialog", buildLunchStory(), "Edit picture 1", "Delete recording");
 defineEditorScene("picture-editor-replace-sheet", buildLunchStory(), "Edit picture 1", "Replace");
 defineEditorScene("picture-editor-long-caption", buildExtremeStory(), "Edit picture 1");
 defineEditorScene("picture-editor-portrait", buildExtremeStory(), "Edit picture 2");
 defineEditorScene("picture-editor-panorama", buildExtremeStory(), "Edit picture 3");
+
+defineScene("picture-editor-recording", async ({ app, page }) => {
+  await openStoryEditor(app, buildLunchStory());
+  await app.pressButtons("Edit picture 2", "Record");
+  await waitForRecordedSecond(page);
+});
+
+defineScene("picture-editor-record-all", async ({ app, page }) => {
+  await openStoryEditor(app, buildStory());
+  await app.pressButtons("Record all");
+  await waitForRecordedSecond(page);
+});
 
 defineScene("picture-editor-games", async ({ app, page }) => {
   await openStoryEditor(app, buildLunchStory());
@@ -111,7 +121,7 @@ defineScene("picture-editor-microphone-denied", async ({ app, context }) => {
   await denyPermissions(context);
   await openStoryEditor(app, buildLunchStory());
   await app.pressButtons("Edit picture 2");
-  await app.getButton("Open settings").waitFor();
+  await app.getButton("Open settings").scrollIntoViewIfNeeded();
 });
 
 defineScene("picture-editor-missing", async ({ app }) => {

@@ -206,6 +206,16 @@ describe("failures", () => {
     expect(await listCacheFileNames(platform)).toEqual([]);
   });
 
+  test("still shows the report of a lost recording after Save", async () => {
+    const { user, platform } = await renderPictureEditor();
+    await recordFor(user, 2000);
+    failFileMoves(platform);
+
+    await pressButtons(user, "Done", "Save");
+
+    expect(screen.getByRole("alert")).toHaveTextContent(/recording was not kept/);
+  });
+
   test("stays in the editor when the recording that Save waits for fails", async () => {
     const { user, platform } = await renderPictureEditor();
     failFileMoves(platform);
