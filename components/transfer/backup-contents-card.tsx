@@ -26,12 +26,12 @@ export function BackupContentsCard({ addedStories, duplicateCount }: BackupConte
         <AppText variant="subheading">{`${formatStoryCount(addedStories.length)} to add`}</AppText>
         {changedCount > 0 && (
           <AppText variant="detail" color="muted">
-            {`${formatCount(changedCount, "is", "are")} different on this phone. Both versions are kept.`}
+            {`${formatCount(changedCount, "differs", "differ")} from yours. Both are kept.`}
           </AppText>
         )}
         {duplicateCount > 0 && (
           <AppText variant="detail" color="muted">
-            {`${formatCount(duplicateCount, "other is", "others are")} already here.`}
+            {`${formatCount(duplicateCount, "more is", "more are")} already here.`}
           </AppText>
         )}
       </View>

@@ -9,7 +9,7 @@ import { LastBackupNotice } from "./last-backup-notice";
 import { LibrarySummaryCard } from "./library-summary-card";
 import { OmissionsNotice } from "./omissions-notice";
 import { RestoreLinkCard } from "./restore-link-card";
-import { TaskProgressCard } from "./task-progress-card";
+import { TaskFooter } from "./task-footer";
 import { formatFileSize } from "./transfer-text";
 
 export function BackupScreen(): ReactNode {
@@ -20,12 +20,7 @@ export function BackupScreen(): ReactNode {
 
   function renderFooter(): ReactNode {
     if (state.status === "running") {
-      return (
-        <>
-          <TaskProgressCard icon="backup" label="Packing" runner={runner} />
-          <Button label="Cancel" icon="close" onPress={runner.cancelTask} />
-        </>
-      );
+      return <TaskFooter icon="backup" label="Packing" runner={runner} onCancel={runner.cancelTask} />;
     }
     if (state.status === "succeeded") {
       return <Button label="Save the file" icon="send" variant="primary" onPress={() => shareArchive(state.result)} />;

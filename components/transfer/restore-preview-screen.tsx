@@ -11,7 +11,7 @@ import type { StagedImport } from "@/services/archive/stage-import";
 import { useServices } from "@/store/services";
 import { BackupContentsCard } from "./backup-contents-card";
 import { OmissionsNotice } from "./omissions-notice";
-import { TaskProgressCard } from "./task-progress-card";
+import { TaskFooter } from "./task-footer";
 import { TransferPage } from "./transfer-page";
 
 const TITLE = "Restore backup";
@@ -36,12 +36,7 @@ export function RestorePreviewScreen({ stagedImport }: { stagedImport: StagedImp
 
   function renderFooter(): ReactNode {
     if (isRunning) {
-      return (
-        <>
-          <TaskProgressCard icon="restore" label="Restoring" runner={runner} />
-          <Button label="Cancel" icon="close" onPress={runner.cancelTask} />
-        </>
-      );
+      return <TaskFooter icon="restore" label="Restoring" runner={runner} onCancel={runner.cancelTask} />;
     }
     if (addedStories.length === 0 && !shouldRestoreSettings) {
       return <Button label="Done" icon="check" variant="primary" onPress={closeScreen} />;
@@ -50,7 +45,7 @@ export function RestorePreviewScreen({ stagedImport }: { stagedImport: StagedImp
   }
 
   return (
-    <TransferPage title={TITLE} subtitle="None of your stories is deleted." footer={renderFooter()}>
+    <TransferPage title={TITLE} subtitle="Nothing will be deleted." footer={renderFooter()}>
       {hasOtherSettings && (
         <Card>
           <SwitchRow

@@ -7,7 +7,7 @@ import { useArchiveSharing } from "@/hooks/use-archive-sharing";
 import { useStoryExport } from "@/hooks/use-story-export";
 import { OmissionsNotice } from "./omissions-notice";
 import { StoryContentsCard } from "./story-contents-card";
-import { TaskProgressCard } from "./task-progress-card";
+import { TaskFooter } from "./task-footer";
 import { TransferPage } from "./transfer-page";
 import { getRetryAdvice } from "./transfer-text";
 
@@ -23,12 +23,7 @@ export function SendScreen({ story }: { story: Story }): ReactNode {
     if (state.status === "failed") {
       return <Button label="Try again" icon="repeat" variant="primary" onPress={retryExport} />;
     }
-    return (
-      <>
-        <TaskProgressCard icon="send" label="Packing" runner={runner} />
-        <Button label="Cancel" icon="close" onPress={router.back} />
-      </>
-    );
+    return <TaskFooter icon="send" label="Packing" runner={runner} onCancel={router.back} />;
   }
 
   return (

@@ -1,5 +1,4 @@
 import type { ReactNode } from "react";
-import { Notice } from "@/components/ui/notice";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { hasUnsavedDraft } from "@/services/archive/commit-import";
 import type { StagedImport } from "@/services/archive/stage-import";
@@ -7,6 +6,7 @@ import type { StoryStatus } from "@/services/archive/staged-content";
 import { useServices } from "@/store/services";
 import { useObservableSelector } from "@/store/use-observable";
 import { OmissionsNotice } from "./omissions-notice";
+import { StoredVersionNotice } from "./stored-version-notice";
 import { StoryContentsCard } from "./story-contents-card";
 import { StoryPreviewActions } from "./story-preview-actions";
 import { TransferPage } from "./transfer-page";
@@ -28,13 +28,7 @@ export function StoryPreviewScreen({ stagedImport }: { stagedImport: StagedImpor
       {...HEADINGS[status]}
       footer={<StoryPreviewActions stagedImport={stagedImport} canReplace={!isBeingEdited} />}
     >
-      {status === "changed" && isBeingEdited && (
-        <Notice
-          icon="edit"
-          title="Yours has unsaved changes"
-          message="To replace it, save or discard them, then open this file again."
-        />
-      )}
+      {status === "changed" && <StoredVersionNotice storyId={id} isBeingEdited={isBeingEdited} />}
       {status !== "duplicate" && <OmissionsNotice omissions={stagedImport.omissions} />}
       <StoryContentsCard title={title} items={items} />
     </TransferPage>

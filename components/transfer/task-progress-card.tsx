@@ -5,7 +5,7 @@ import { Spinner } from "@/components/ui/spinner";
 import type { TaskRunner } from "@/services/archive/task-runner";
 import { useObservable } from "@/store/use-observable";
 
-interface TaskProgressCardProps {
+export interface TaskProgressCardProps {
   icon: IconName;
   label: string;
   runner: Pick<TaskRunner<unknown>, "progress">;

@@ -5,8 +5,6 @@ export const MAX_ENTRY_COUNT = 50_000;
 export const MAX_EXPANDED_BYTE_COUNT = 16_000_000_000;
 /** An entry is held in memory whole. The limit also applies to a board file that is not in an archive. */
 export const MAX_ENTRY_BYTE_COUNT = 32_000_000;
-/** The zip library parses the whole central directory before its entries can be counted. */
-export const MAX_CENTRAL_DIRECTORY_BYTE_COUNT = 160 * MAX_ENTRY_COUNT;
 
 export function assertWithinLimit(quantityName: string, value: number, limit: number): void {
   if (value > limit) {

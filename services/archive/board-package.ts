@@ -4,7 +4,8 @@ import { assertWithinLimit, MAX_ENTRY_BYTE_COUNT } from "@/domain/archive/limits
 import { MANIFEST_PATH, OPEN_BOARD_FORMAT } from "@/domain/archive/open-board-format";
 import type { FileStore } from "@/platform/file-store";
 import { getFileExtension } from "@/utils/get-file-extension";
-import { openZipReader, type ZipReader } from "./zip-reader";
+import type { TaskMonitor } from "./task-monitor";
+import { openZipFile, type ReadOptions, type ZipFile } from "./zip-reader";
 
 const SIGNATURE_BYTE_COUNT = 256;
 const SINGLE_BOARD_PATH = "board.obf";
@@ -13,10 +14,10 @@ const SINGLE_BOARD_PATH = "board.obf";
 export interface BoardPackage {
   manifestJson: unknown;
   hasEntry(path: string): boolean;
-  readEntry(path: string): Promise<Uint8Array>;
+  readEntry(path: string, options?: ReadOptions): Promise<Uint8Array>;
 }
 
-async function openZipPackage({ entryNames, readEntry }: ZipReader): Promise<BoardPackage> {
+async function openZipPackage({ entryNames, readEntry }: ZipFile): Promise<BoardPackage> {
   const contentNames = [...entryNames]
     .filter((name) => !name.startsWith("__MACOSX/"))
     .sort((first, second) => first.length - second.length);
@@ -38,12 +39,12 @@ async function openZipPackage({ entryNames, readEntry }: ZipReader): Promise<Boa
         ? { format: OPEN_BOARD_FORMAT, root: boardNames[0] }
         : decodeJson(await readEntry(manifestName)),
     hasEntry: (path) => path !== "" && entryNames.has(getEntryName(path)),
-    readEntry: (path) => readEntry(getEntryName(path)),
+    readEntry: (path, options) => readEntry(getEntryName(path), options),
   };
 }
 
 /** Identifies the file at `uri` by its first bytes, because messaging apps change names and content types. */
-export async function openBoardPackage(fileStore: FileStore, uri: string): Promise<BoardPackage> {
+export async function openBoardPackage(fileStore: FileStore, uri: string, monitor: TaskMonitor): Promise<BoardPackage> {
   const byteCount = await fileStore.getFileSize(uri);
   if (byteCount === null) {
     throw new ArchiveError("inaccessibleFile", `File ${uri} does not exist`);
@@ -54,7 +55,7 @@ export async function openBoardPackage(fileStore: FileStore, uri: string): Promi
   const signatureBytes = await fileStore.readFileRange(uri, 0, Math.min(byteCount, SIGNATURE_BYTE_COUNT));
   const signature = new TextDecoder().decode(signatureBytes);
   if (signature.startsWith("PK")) {
-    return openZipPackage(await openZipReader(fileStore, uri, byteCount));
+    return openZipPackage(await openZipFile(fileStore, uri, byteCount, monitor));
   }
   if (!/^\s*\{\s*"/.test(signature)) {
     throw new ArchiveError("unknownFormat", `File ${uri} is neither a zip archive nor a JSON object`);

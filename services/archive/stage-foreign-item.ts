@@ -3,7 +3,7 @@ import { findMediaExtension } from "@/domain/archive/media-types";
 import type { Omission } from "@/domain/archive/omissions";
 import { resolveTargetWord } from "@/domain/caption";
 import { createItem } from "@/domain/draft";
-import { MAX_IMAGE_SIDE_PX } from "@/domain/image";
+import { MAX_IMAGE_SIDE_PX, selectStoredFormat } from "@/domain/image";
 import {
   type ItemContent,
   MAX_CAPTION_LENGTH,
@@ -49,7 +49,9 @@ async function stagePicture(context: ForeignBoardContext, image: EmbeddedMedia):
     await runStorageWrite(sourceUri, () => platform.fileStore.writeFile(sourceUri, bytes));
     const picture = await pictureImporter.importPicture(sourceUri, "gallery");
     context.stagedMediaUris.push(picture.imageUri);
-    return { ...picture, imageCredit: getImageCredit(image.media) };
+    // A board's PNG or GIF is usually a symbol, which no screen crops; its JPEG is usually a photograph.
+    const source = selectStoredFormat(bytes) === "png" ? "symbol" : "gallery";
+    return { ...picture, source, imageCredit: getImageCredit(image.media) };
   } catch (error) {
     if (error instanceof StorageWriteError) {
       throw error;

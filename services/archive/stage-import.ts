@@ -71,10 +71,10 @@ export function stageImport(
 
   return readIncomingFile(platform, sourceUri, async (localUri) => {
     const stagedMediaUris: string[] = [];
+    const monitor = createTaskMonitor(options);
     try {
-      const boardPackage = await openBoardPackage(platform.fileStore, localUri);
+      const boardPackage = await openBoardPackage(platform.fileStore, localUri, monitor);
       const stageContent = isStoryManifest(boardPackage.manifestJson) ? stageStoryArchive : stageForeignBoard;
-      const monitor = createTaskMonitor(options);
       const content = await stageContent({ services, boardPackage, monitor, stagedMediaUris });
       return createStagedImport(services, content, stagedMediaUris);
     } catch (error) {

@@ -25,7 +25,7 @@ export async function stageStoryArchive(context: StagingContext): Promise<Staged
   const { ext_andthen_kind: kind, ext_andthen_sha256: expectedHashes } = manifest;
 
   async function readVerifiedEntry(path: string): Promise<Uint8Array> {
-    const bytes = await boardPackage.readEntry(path);
+    const bytes = await boardPackage.readEntry(path, { checksCrc: false });
     const hash = await cryptoProvider.hashBytes(bytes);
     if (hash !== expectedHashes[path]) {
       throw new ArchiveError("corruptFile", `The SHA-256 of ${path} is ${hash}; expected ${expectedHashes[path]}`);

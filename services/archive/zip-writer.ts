@@ -1,12 +1,10 @@
-import { Zip, ZipPassThrough } from "fflate";
+import { Zip, type ZipInputFile } from "fflate";
 import { assertWithinLimit, MAX_ENTRY_COUNT, MAX_EXPANDED_BYTE_COUNT } from "@/domain/archive/limits";
 import type { FileStore } from "@/platform/file-store";
 import { runStorageWrite } from "@/services/storage-write-error";
 import { ignoreError } from "@/utils/ignore-error";
 import type { TaskMonitor } from "./task-monitor";
-
-/** The zip format requires a CRC-32, which JavaScript computes. One slice takes a few milliseconds. */
-const SLICE_BYTE_COUNT = 128 * 1024;
+import { COMPRESSION_METHOD_STORED, computeCrc32 } from "./zip-codec";
 
 export interface ZipWriter {
   /** Stores `bytes` without compression. Rejects when the archive would exceed a limit of the reader. */
@@ -34,7 +32,6 @@ export async function openZipWriter(fileStore: FileStore, uri: string, monitor: 
       await runStorageWrite(uri, () => fileWriter.appendBytes(chunk));
       fileByteCount += chunk.length;
     }
-    await monitor.runCheckpoint();
   }
 
   return {
@@ -42,15 +39,17 @@ export async function openZipWriter(fileStore: FileStore, uri: string, monitor: 
       entryCount += 1;
       assertWithinLimit("entry count", entryCount, MAX_ENTRY_COUNT);
       assertWithinLimit("archive size", fileByteCount + bytes.length, MAX_EXPANDED_BYTE_COUNT);
-      const entry = new ZipPassThrough(entryName);
+      const crc = await computeCrc32(bytes, monitor);
+      const entry: ZipInputFile = {
+        filename: entryName,
+        size: bytes.length,
+        crc,
+        compression: COMPRESSION_METHOD_STORED,
+      };
+      // Zip.add sets ondata, through which an entry hands over its content.
       zip.add(entry);
-      let offset = 0;
-      do {
-        const endOffset = offset + SLICE_BYTE_COUNT;
-        entry.push(bytes.subarray(offset, endOffset), endOffset >= bytes.length);
-        await flushChunks();
-        offset = endOffset;
-      } while (offset < bytes.length);
+      entry.ondata?.(null, bytes as Uint8Array<ArrayBuffer>, true);
+      await flushChunks();
     },
     async finishFile() {
       zip.end();

@@ -60,6 +60,14 @@ test("reduces a picture as it does a picked photo", async () => {
   expect(items[2]).toMatchObject({ imageWidth: 1600, imageHeight: 800 });
 });
 
+test("treats a PNG as a symbol and a JPEG as a photo", async () => {
+  const image = { data: createDataUri("image/png", createImageBytes({ format: "png" })) };
+
+  const { items } = await importBoard(buildBoardWithThirdButton({ image }));
+
+  expect(items.map((item) => item.source)).toEqual(["gallery", "gallery", "symbol"]);
+});
+
 test("keeps a picture's licence", async () => {
   const board = buildForeignBoard();
   board.images[0].license = { type: "CC BY", author_name: "Artist " };

@@ -1,20 +1,18 @@
+// Replaces Node's web streams with those that Expo provides on a phone, before zip.js extends them.
+import "expo/virtual/streams";
 import { zipSync } from "fflate";
-import { openZipReader } from "@/services/archive/zip-reader";
+import { createTaskMonitor } from "@/services/archive/task-monitor";
+import { openZipFile } from "@/services/archive/zip-reader";
 import { createFakePlatform } from "@/test/fakes/fake-platform";
 import { writeExternalFile } from "@/test/support/archives";
 import { setDeclaredSizes } from "@/test/support/zip-bytes";
 
-// A phone has Expo's web streams and no DecompressionStream. The other test files inflate with Node's.
-beforeAll(() => {
-  delete globalThis.DecompressionStream;
-  require("expo/virtual/streams");
-});
-
 const content = Buffer.from(Array.from({ length: 60_000 }, (_number, index) => index ** 2).join(" "));
 
 async function readFirstEntry(zipBytes) {
-  const reader = await openZipReader(createFakePlatform().fileStore, writeExternalFile(zipBytes), zipBytes.length);
-  return Buffer.from(await reader.readEntry([...reader.entryNames][0]));
+  const { fileStore } = createFakePlatform();
+  const zipFile = await openZipFile(fileStore, writeExternalFile(zipBytes), zipBytes.length, createTaskMonitor({}));
+  return Buffer.from(await zipFile.readEntry([...zipFile.entryNames][0]));
 }
 
 test("inflates a deflated entry", async () => {
@@ -37,6 +35,13 @@ test("refuses an entry that is shorter than its declared size", async () => {
 
 test("refuses corrupt deflated data", async () => {
   const zipBytes = zipSync({ entry: content }).fill(0xff, 100, 5000);
+
+  await expect(readFirstEntry(zipBytes)).rejects.toMatchObject({ code: "corruptFile" });
+});
+
+test("refuses a flipped byte in a stored entry", async () => {
+  const zipBytes = zipSync({ entry: content }, { level: 0 });
+  zipBytes[1000] ^= 1;
 
   await expect(readFirstEntry(zipBytes)).rejects.toMatchObject({ code: "corruptFile" });
 });
