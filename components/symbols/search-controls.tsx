@@ -1,0 +1,70 @@
+import { type ReactNode, useState } from "react";
+import { View } from "react-native";
+import { BasePressable } from "@/components/ui/base-pressable";
+import { Icon } from "@/components/ui/icon";
+import { SegmentedControl } from "@/components/ui/segmented-control";
+import { TextField } from "@/components/ui/text-field";
+import { SYMBOL_SETS } from "@/domain/symbol-sets";
+import { useWindowClass } from "@/hooks/use-window-class";
+import { useServices } from "@/store/services";
+import { useObservable } from "@/store/use-observable";
+import { mergeClassNames } from "@/utils/merge-class-names";
+
+const MAX_QUERY_LENGTH = 80;
+/** The search field, the tabs and one row of symbols. */
+const MIN_CONTENT_HEIGHT_FOR_TABS = 290;
+
+interface SearchControlsProps {
+  query: string;
+  /** The height that these controls share with the grid. */
+  contentHeight: number;
+  onChangeQuery: (query: string) => void;
+}
+
+/** The search field and a tab for each set. */
+export function SearchControls({ query, contentHeight, onChangeQuery }: SearchControlsProps): ReactNode {
+  const { symbolCatalog } = useServices();
+  const selectedSetId = useObservable(symbolCatalog.selectedSetId);
+  const { hasSideColumn } = useWindowClass();
+  const [isFocused, setIsFocused] = useState(false);
+  const showsTabs = hasSideColumn || !isFocused || contentHeight >= MIN_CONTENT_HEIGHT_FOR_TABS;
+
+  return (
+    <View className={mergeClassNames("gap-2.5", hasSideColumn && "flex-row flex-wrap items-center")}>
+      <View className={mergeClassNames(hasSideColumn && "min-w-48 flex-1")}>
+        <TextField
+          label="Search"
+          placeholder="Search"
+          value={query}
+          maxLength={MAX_QUERY_LENGTH}
+          autoCapitalize="none"
+          enterKeyHint="search"
+          leading={<Icon name="search" />}
+          trailing={
+            query !== "" && (
+              <BasePressable
+                label="Clear search"
+                className="size-14 items-center justify-center"
+                onPress={() => onChangeQuery("")}
+              >
+                <Icon name="clear" />
+              </BasePressable>
+            )
+          }
+          onChangeText={onChangeQuery}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+        />
+      </View>
+      {showsTabs && (
+        <SegmentedControl
+          label="Symbol set"
+          optionRole="tab"
+          options={symbolCatalog.setIds.map((setId) => ({ value: setId, label: SYMBOL_SETS[setId].name }))}
+          selectedValue={selectedSetId}
+          onChange={symbolCatalog.selectSet}
+        />
+      )}
+    </View>
+  );
+}
