@@ -10,7 +10,7 @@ import { mergeClassNames } from "@/utils/merge-class-names";
 const SAMPLE_STORY_ID = "cake";
 const SAMPLE_CAPTION = { caption: "Bake the cake.", targetWord: "cake" };
 const PICTURE_BOUNDS = {
-  narrow: { width: 96, height: 84 },
+  narrow: { width: 100, height: 84 },
   phone: { width: 136, height: 126 },
   tablet: { width: 264, height: 200 },
 };
@@ -28,7 +28,7 @@ export function PreviewCard(): ReactNode {
       role="img"
       aria-label={`Preview: ${SAMPLE_CAPTION.caption}`}
       className={mergeClassNames(
-        "items-center gap-x-1.5 border-2 border-border bg-background px-2 py-1.5",
+        "items-center gap-x-1 border-2 border-border bg-background px-2 py-1.5",
         !hasSideColumn && "flex-row",
       )}
     >

@@ -15,7 +15,7 @@ const FILLS_BY_TEXT_TOKEN = {
   purple: ["purple-tint"],
   teal: ["teal-tint"],
   pink: ["pink-tint"],
-  "on-accent": ["primary", "correct", "destructive"],
+  "on-accent": ["primary", "correct", "destructive", "warning"],
 };
 
 const THEMES = Object.entries(BACKGROUND_PALETTE).flatMap(([backgroundName, backgroundColor]) =>
