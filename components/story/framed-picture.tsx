@@ -8,7 +8,7 @@ import { StoryImage } from "./story-image";
 
 const FRAME_WIDTH = 6;
 /** Keeps a panorama large enough to tap; it then gets white bars. */
-const MIN_IMAGE_SIDE = 72;
+const MIN_IMAGE_SIDE = 60;
 const PICTURE_SCALES: Record<Settings["pictureSize"], number> = { S: 0.6, M: 0.8, L: 1 };
 
 interface FramedPictureProps {
