@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from "react";
 import { Button } from "@/components/ui/button";
 import { ButtonRow } from "@/components/ui/button-row";
+import { DoubleTapGuard } from "@/components/ui/double-tap-guard";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useHardwareBack } from "@/hooks/use-hardware-back";
 import { usePlayback } from "@/hooks/use-playback";
@@ -29,11 +30,14 @@ export function TalkPanel({ onClose }: { onClose: () => void }): ReactNode {
             <AnswerButton text="Yes" icon="thumbUp" tone="correct" onSpeak={startSpeech} />
             <AnswerButton text="No" icon="thumbDown" tone="destructive" onSpeak={startSpeech} />
           </ButtonRow>
-          <ButtonRow>
-            <AnswerButton text="Not sure" icon="help" onSpeak={startSpeech} />
-            <AnswerButton text="Please wait" icon="wait" onSpeak={startSpeech} />
-            <AnswerButton text="Say it again" icon="repeat" onSpeak={startSpeech} />
-          </ButtonRow>
+          {/* This row appears under the finger that pressed Talk. */}
+          <DoubleTapGuard actionId="answers" guardsOnMount>
+            <ButtonRow>
+              <AnswerButton text="Not sure" icon="help" onSpeak={startSpeech} />
+              <AnswerButton text="Please wait" icon="wait" onSpeak={startSpeech} />
+              <AnswerButton text="Say it again" icon="repeat" onSpeak={startSpeech} />
+            </ButtonRow>
+          </DoubleTapGuard>
         </>
       )}
       <ButtonRow>

@@ -117,9 +117,19 @@ describe("Talk", () => {
     const answers = ["Yes", "No", "Not sure", "Please wait", "Say it again"];
     const { user, platform } = await renderViewer();
 
-    await pressButtons(user, "Talk", ...answers);
+    await pressButtons(user, "Talk");
+    await advanceTime(1000);
+    await pressButtons(user, ...answers);
 
     expect(platform.speechSynthesizer.listSpokenTexts()).toEqual(answers);
+  });
+
+  test("speaks no answer when the second tap of a double tap on Talk hits one", async () => {
+    const { user, platform } = await renderViewer();
+
+    await pressButtons(user, "Talk", "Say it again");
+
+    expect(platform.speechSynthesizer.listSpokenTexts()).toEqual([]);
   });
 
   test("interrupts the picture's recording with an answer", async () => {
