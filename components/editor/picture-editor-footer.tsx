@@ -3,8 +3,8 @@ import type { ReactNode } from "react";
 import { AccessibilityInfo } from "react-native";
 import { Button } from "@/components/ui/button";
 import { ButtonRow } from "@/components/ui/button-row";
+import { DoubleTapGuard } from "@/components/ui/double-tap-guard";
 import { findUnrecordedItem, getItemIndex } from "@/domain/draft";
-import { useDoubleTapGuard } from "@/hooks/use-double-tap-guard";
 import { useDraft } from "@/store/draft";
 import { ImportProgress } from "./import-progress";
 
@@ -19,48 +19,39 @@ export function PictureEditorFooter({ itemId, isRecordingAll }: PictureEditorFoo
   const nextItemId = useDraft(
     (draft) => (isRecordingAll ? findUnrecordedItem(draft, nextIndex) : draft.items.at(nextIndex))?.id,
   );
-  // During "Record all", a double tap on "Next picture" would leave a picture unrecorded.
-  const { registerTap, isSecondTap } = useDoubleTapGuard();
 
   function showNextPicture(): void {
-    if (isSecondTap()) {
-      return;
-    }
     router.setParams({ itemId: nextItemId });
-    if (isRecordingAll) {
-      registerTap();
-    } else {
+    // During "Record all", the microphone would pick the announcement up.
+    if (!isRecordingAll) {
       AccessibilityInfo.announceForAccessibility(`Picture ${nextIndex + 1}`);
-    }
-  }
-
-  function closeScreen(): void {
-    if (!isSecondTap()) {
-      router.back();
     }
   }
 
   return (
     <ImportProgress>
-      <ButtonRow>
-        <Button
-          label="Done"
-          icon="check"
-          variant={nextItemId === undefined ? "primary" : "secondary"}
-          className="grow"
-          onPress={closeScreen}
-        />
-        {nextItemId !== undefined && (
+      {/* During "Record all", a double tap would leave a picture unrecorded. */}
+      <DoubleTapGuard actionId={isRecordingAll ? itemId : "paging"}>
+        <ButtonRow>
           <Button
-            label="Next picture"
-            icon="arrowRight"
-            variant="primary"
+            label="Done"
+            icon="check"
+            variant={nextItemId === undefined ? "primary" : "secondary"}
             className="grow"
-            filtersRepeatedTaps
-            onPress={showNextPicture}
+            onPress={router.back}
           />
-        )}
-      </ButtonRow>
+          {nextItemId !== undefined && (
+            <Button
+              label="Next picture"
+              icon="arrowRight"
+              variant="primary"
+              className="grow"
+              filtersRepeatedTaps
+              onPress={showNextPicture}
+            />
+          )}
+        </ButtonRow>
+      </DoubleTapGuard>
     </ImportProgress>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { Button } from "@/components/ui/button";
+import { ButtonRow } from "@/components/ui/button-row";
 import { Dialog } from "@/components/ui/dialog";
 import { IconChip } from "@/components/ui/icon-chip";
 import type { PickRequest } from "@/domain/draft";
@@ -33,8 +34,10 @@ export function SourceDeniedDialog({ source, onClose }: SourceDeniedDialogProps)
 
   return (
     <Dialog illustration={<IconChip icon={source} tone="warning" />} {...EXPLANATIONS[source]} onDismiss={onClose}>
-      <Button label="Not now" icon="close" onPress={onClose} />
-      <Button label="Open settings" icon="settings" variant="primary" onPress={openSettings} />
+      <ButtonRow>
+        <Button label="Not now" icon="close" className="min-w-40 grow" onPress={onClose} />
+        <Button label="Open settings" icon="settings" variant="primary" className="grow" onPress={openSettings} />
+      </ButtonRow>
     </Dialog>
   );
 }

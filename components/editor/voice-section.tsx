@@ -1,12 +1,12 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { RecordingMeter } from "@/components/recording/recording-meter";
 import { Button } from "@/components/ui/button";
 import { ButtonRow } from "@/components/ui/button-row";
 import { Card } from "@/components/ui/card";
+import { DoubleTapGuard } from "@/components/ui/double-tap-guard";
 import { PermissionNotice } from "@/components/ui/permission-notice";
 import { Section } from "@/components/ui/section";
-import { useDoubleTapGuard } from "@/hooks/use-double-tap-guard";
 import type { ItemRecording } from "@/hooks/use-item-recording";
 import { useDraftItem } from "@/store/draft";
 import { DeleteRecordingButton } from "./delete-recording-button";
@@ -16,18 +16,12 @@ import { RecordingStatus } from "./recording-status";
 export function VoiceSection({ itemId, recording }: { itemId: string; recording: ItemRecording }): ReactNode {
   const { isRecording, isMicrophoneDenied, startRecording, stopRecording } = recording;
   const audioUri = useDraftItem(itemId, (item) => item.audioUri);
-  const { registerTap, isSecondTap } = useDoubleTapGuard();
+  // The second tap of a double tap on Stop would land on Record, and replace what was just said.
+  const [wasStopPressed, setWasStopPressed] = useState(false);
 
   function handleStop(): void {
-    registerTap();
+    setWasStopPressed(true);
     stopRecording();
-  }
-
-  // A double tap on Stop would record over what was just said.
-  async function handleRecord(): Promise<void> {
-    if (!isSecondTap()) {
-      await startRecording();
-    }
   }
 
   return (
@@ -52,18 +46,20 @@ export function VoiceSection({ itemId, recording }: { itemId: string; recording:
             <RecordingStatus itemId={itemId} />
             {audioUri !== null && <DeleteRecordingButton itemId={itemId} />}
           </View>
-          <ButtonRow>
-            {audioUri !== null && <PlayRecordingButton audioUri={audioUri} />}
-            <Button
-              label="Record"
-              accessibilityHint={audioUri === null ? undefined : "Replaces this recording"}
-              icon="microphone"
-              variant={audioUri === null ? "tinted" : "subtle"}
-              className="grow"
-              disabled={isMicrophoneDenied}
-              onPress={handleRecord}
-            />
-          </ButtonRow>
+          <DoubleTapGuard actionId="record" guardsOnMount={wasStopPressed}>
+            <ButtonRow>
+              {audioUri !== null && <PlayRecordingButton audioUri={audioUri} />}
+              <Button
+                label="Record"
+                accessibilityHint={audioUri === null ? undefined : "Replaces this recording"}
+                icon="microphone"
+                variant={audioUri === null ? "tinted" : "subtle"}
+                className="grow"
+                disabled={isMicrophoneDenied}
+                onPress={startRecording}
+              />
+            </ButtonRow>
+          </DoubleTapGuard>
         </Card>
       )}
     </Section>

@@ -1,4 +1,4 @@
-import { useDialogs } from "@/components/ui/use-dialogs";
+import { useOverlay } from "@/components/ui/overlay-provider";
 import type { PickRequest } from "@/domain/draft";
 import { MAX_ITEM_COUNT } from "@/domain/story";
 import { STORAGE_FULL_ADVICE } from "@/hooks/use-error-toast";
@@ -7,12 +7,9 @@ import type { SkippedPhotoCounts } from "@/services/photo-batch-importer";
 import { useServices } from "@/store/services";
 import { useToast } from "@/store/toast";
 import { formatCount } from "@/utils/format-count";
+import { ImportRetryDialog } from "./import-retry-dialog";
 
 export const ITEM_LIMIT_MESSAGE = `A story holds up to ${MAX_ITEM_COUNT} pictures.`;
-
-function formatNotAdded(photoCount: number): string {
-  return `${formatCount(photoCount, "photo was", "photos were")} not added`;
-}
 
 function listSkipMessages({ undecodableCount, excessCount, unstoredCount }: SkippedPhotoCounts): string[] {
   return [
@@ -21,26 +18,20 @@ function listSkipMessages({ undecodableCount, excessCount, unstoredCount }: Skip
     { count: unstoredCount, reason: STORAGE_FULL_ADVICE },
   ]
     .filter(({ count }) => count > 0)
-    .map(({ count, reason }) => `${formatNotAdded(count)}. ${reason}`);
+    .map(({ count, reason }) => `${formatCount(count, "photo was", "photos were")} not added. ${reason}`);
 }
 
 /** Returns the function that adds picked photos to the draft and reports those that it could not add. */
 export function usePhotoImport(): (request: PickRequest, images: readonly PickedImage[]) => Promise<void> {
   const { photoBatchImporter } = useServices();
-  const { confirmAction } = useDialogs();
+  const showOverlay = useOverlay();
   const { showToast } = useToast();
 
   async function confirmRetry(remainingCount: number): Promise<boolean> {
-    const shouldSkip = await confirmAction({
-      icon: "blocked",
-      title: formatNotAdded(remainingCount),
-      message: STORAGE_FULL_ADVICE,
-      confirmLabel: remainingCount === 1 ? "Leave it out" : "Leave them out",
-      cancelLabel: "Try again",
-      cancelIcon: "repeat",
-      isDestructive: true,
-    });
-    return shouldSkip === false;
+    const shouldRetry = await showOverlay<boolean>((close) => (
+      <ImportRetryDialog photoCount={remainingCount} onClose={close} />
+    ));
+    return shouldRetry === true;
   }
 
   return async (request, images) => {
