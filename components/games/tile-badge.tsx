@@ -45,7 +45,7 @@ export function TileBadge({
       aria-hidden
       className={mergeClassNames(
         "absolute items-end",
-        overlapsOutline ? "-inset-x-1.25 -bottom-1.25" : "inset-x-1 bottom-1",
+        overlapsOutline ? "-right-1 -bottom-1 -left-1.5" : "inset-x-1 bottom-1",
       )}
     >
       <View className={getBadgeClassName({ tone })}>

@@ -9,7 +9,7 @@ import type { ItemContent } from "@/domain/story";
 import { TileBadge, type TileBadgeProps, type TileTone } from "./tile-badge";
 import { CAPTION_LINE_COUNT, CAPTION_PADDING } from "./use-tile-metrics";
 
-const getOutlineClassName = cva("absolute -inset-1.25 rounded-[19px] border-continuous border-4", {
+const getOutlineClassName = cva("absolute -inset-1 rounded-[18px] border-continuous border-4", {
   variants: {
     tone: {
       primary: "border-primary",
