@@ -8,8 +8,8 @@ import { usePlayback } from "./use-playback";
 
 export interface TellExerciseControls {
   exercise: SpeakingExercise<TellQuestion>;
-  /** Whether the model sentence was given, as a cue or as the answer. */
-  isModelRevealed: boolean;
+  /** After the answer, it is always the model sentence. */
+  cue: TellCue;
   playModel(): void;
   showHint(): void;
   confirmAnswer(): void;
@@ -22,8 +22,7 @@ export function useTellExercise(story: Story, level: TellCue): TellExerciseContr
   const recordOutcome = useHistoryRecorder("tell", story.id);
   const [exercise, dispatch] = useReducer(reduceSpeakingExercise<TellQuestion>, createTellExercise(story, level));
   const { item } = getCurrentQuestion(exercise);
-  const cue = getCurrentCue(exercise);
-  const isModelRevealed = exercise.status === "answered" || (exercise.status === "asking" && cue === "sentence");
+  const cue = exercise.status === "asking" ? getCurrentCue(exercise) : "sentence";
 
   function playModel(): void {
     void playItem(item);
@@ -31,10 +30,10 @@ export function useTellExercise(story: Story, level: TellCue): TellExerciseContr
 
   const handleModelRevealed = useEffectEvent(playModel);
   useEffect(() => {
-    if (isModelRevealed) {
+    if (cue === "sentence") {
       handleModelRevealed();
     }
-  }, [item, isModelRevealed]);
+  }, [item, cue]);
 
   function confirmAnswer(): void {
     dispatch("confirmAnswer");
@@ -48,7 +47,7 @@ export function useTellExercise(story: Story, level: TellCue): TellExerciseContr
 
   return {
     exercise,
-    isModelRevealed,
+    cue,
     playModel,
     showHint: () => dispatch("showHint"),
     confirmAnswer,

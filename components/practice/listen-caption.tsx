@@ -1,24 +1,22 @@
 import type { ReactNode } from "react";
-import { ScrollView } from "react-native";
-import { useCaptionStyle } from "@/components/story/caption-text";
+import { ScrollView, View } from "react-native";
 import type { StoryItem } from "@/domain/story";
+import { useMeasuredSize } from "@/hooks/use-measured-size";
 import { RevealedCaption } from "./revealed-caption";
-import { useCueSize } from "./use-cue-size";
+import { useCueHeight } from "./use-cue-size";
 
-/** Keeps room for one line while it is hidden, so a short caption does not move the pictures. */
+/** Takes its space while it is hidden too, so revealing it never moves the pictures. */
 export function ListenCaption({ item, isRevealed }: { item: StoryItem; isRevealed: boolean }): ReactNode {
-  const { lineHeight } = useCaptionStyle(useCueSize(item.caption));
+  const { width, onLayout } = useMeasuredSize();
+  const height = useCueHeight(item.caption, width);
 
   return (
-    <ScrollView
-      tabIndex={isRevealed ? 0 : -1}
-      className="max-h-2/5 grow-0"
-      contentContainerClassName="px-4"
-      style={{ minHeight: lineHeight }}
-      alwaysBounceVertical={false}
-      persistentScrollbar
-    >
-      {isRevealed && <RevealedCaption item={item} />}
-    </ScrollView>
+    <View style={{ height, maxHeight: "35%" }} onLayout={onLayout}>
+      {isRevealed && (
+        <ScrollView tabIndex={0} contentContainerClassName="px-4" alwaysBounceVertical={false} persistentScrollbar>
+          <RevealedCaption item={item} />
+        </ScrollView>
+      )}
+    </View>
   );
 }

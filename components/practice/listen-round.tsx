@@ -56,7 +56,7 @@ export function ListenRound({ story, choiceCount, onPlayAgain }: ListenRoundProp
 
   return (
     <ActivityScreen
-      instruction="Listen. Tap the picture"
+      instruction="Tap what you hear"
       footer={
         <>
           <PositionDots index={exercise.questionIndex} count={exercise.questions.length} />

@@ -19,7 +19,7 @@ export function PromptButton({ text, variant, disabled }: PromptButtonProps): Re
       accessibilityHint="Says it aloud."
       variant={isSpeaking ? "primary" : variant}
       size="small"
-      className="grow px-1"
+      className="shrink grow px-1"
       disabled={disabled}
       filtersRepeatedTaps
       onPress={() => void speakText(text)}

@@ -1,19 +1,15 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
 import { ActivityScreen } from "@/components/games/activity-screen";
 import { SuccessScreen } from "@/components/games/success-screen";
 import { PositionDots } from "@/components/story/position-dots";
 import { getCurrentQuestion } from "@/domain/practice/exercise";
-import { getCurrentCue, type TellCue } from "@/domain/practice/tell-exercise";
+import type { TellCue } from "@/domain/practice/tell-exercise";
 import type { Story } from "@/domain/story";
-import { useAnnouncement } from "@/hooks/use-announcement";
 import { useAttemptRecording } from "@/hooks/use-attempt-recording";
 import { useTellExercise } from "@/hooks/use-tell-exercise";
 import { AttemptMeter } from "./attempt-meter";
-import { PictureWithCue } from "./picture-with-cue";
-import { RevealedCaption } from "./revealed-caption";
-import { SENTENCE_PROMPTS_HEIGHT, SentencePrompts } from "./sentence-prompts";
 import { StepButton } from "./step-button";
+import { TellPicture } from "./tell-picture";
 import { TellSoundButtons } from "./tell-sound-buttons";
 
 interface TellRoundProps {
@@ -25,10 +21,7 @@ interface TellRoundProps {
 export function TellRound({ story, level, onPlayAgain }: TellRoundProps): ReactNode {
   const controls = useTellExercise(story, level);
   const attempt = useAttemptRecording();
-  const { exercise, isModelRevealed } = controls;
-  const { item, targetWord } = getCurrentQuestion(exercise);
-  const wordCue = exercise.status === "asking" && getCurrentCue(exercise) === "word" ? targetWord : null;
-  useAnnouncement(wordCue);
+  const { exercise, cue } = controls;
 
   function showNextPicture(): void {
     controls.showNextQuestion();
@@ -44,7 +37,7 @@ export function TellRound({ story, level, onPlayAgain }: TellRoundProps): ReactN
 
   return (
     <ActivityScreen
-      instruction={level === "sentence" ? "Listen, then say it" : "Say what happens"}
+      instruction={level === "sentence" ? "Listen and repeat" : "Say what happens"}
       footer={
         <>
           <PositionDots index={exercise.questionIndex} count={exercise.questions.length} />
@@ -58,13 +51,7 @@ export function TellRound({ story, level, onPlayAgain }: TellRoundProps): ReactN
         </>
       }
     >
-      <PictureWithCue item={item} extraHeight={SENTENCE_PROMPTS_HEIGHT}>
-        <View className="grow justify-center">
-          {isModelRevealed && item.caption !== "" && <RevealedCaption item={item} />}
-          {wordCue !== null && <RevealedCaption item={{ caption: wordCue, targetWord: wordCue }} />}
-        </View>
-        <SentencePrompts disabled={attempt.isRecording} />
-      </PictureWithCue>
+      <TellPicture question={getCurrentQuestion(exercise)} cue={cue} isRecording={attempt.isRecording} />
     </ActivityScreen>
   );
 }

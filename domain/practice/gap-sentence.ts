@@ -32,7 +32,7 @@ function revealsTargetWord(word: string, targetWord: string): boolean {
 }
 
 function findGapMatches(caption: string, targetWord: string): RegExpExecArray[] {
-  if (UNSPACED_SCRIPT_PATTERN.test(targetWord)) {
+  if (UNSPACED_SCRIPT_PATTERN.test(caption)) {
     // A match of WORD_PATTERN has no character that is special in a regular expression.
     return [...caption.matchAll(new RegExp(targetWord, "gi"))];
   }

@@ -6,7 +6,7 @@ import { TELL_ELIGIBILITY_RULES } from "@/domain/practice/eligibility";
 import { useExerciseOption } from "@/hooks/use-exercise-option";
 
 const LEVEL_OPTIONS = [
-  { value: "sentence", label: "Repeat", description: "Listen, then say it." },
+  { value: "sentence", label: "Repeat", description: "Listen and repeat." },
   { value: "word", label: "Word", description: "See 1 word. Say more." },
   { value: "picture", label: "Picture", description: "See only the picture." },
 ] as const;
