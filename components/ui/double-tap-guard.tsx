@@ -8,6 +8,7 @@ interface DoubleTapGuardProps {
   actionId: string;
   /** Set it for children that appear under the finger. */
   guardsOnMount?: boolean;
+  className?: string;
   children: ReactNode;
 }
 
