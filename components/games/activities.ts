@@ -2,7 +2,7 @@ import type { ChipTone } from "@/components/ui/icon-chip";
 import type { IconName } from "@/components/ui/icon-glyphs";
 import type { ActivityId } from "@/domain/games/activity";
 
-interface Activity {
+export interface Activity {
   title: string;
   description: string;
   icon: IconName;
