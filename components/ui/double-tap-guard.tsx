@@ -13,7 +13,12 @@ interface DoubleTapGuardProps {
 }
 
 /** Ignores touches briefly after `actionId` changes, so that a double tap does not also run the new action. */
-export function DoubleTapGuard({ actionId, guardsOnMount = false, children }: DoubleTapGuardProps): ReactNode {
+export function DoubleTapGuard({
+  actionId,
+  guardsOnMount = false,
+  className,
+  children,
+}: DoubleTapGuardProps): ReactNode {
   const [enabledActionId, setEnabledActionId] = useState(guardsOnMount ? null : actionId);
 
   useEffect(() => {
@@ -21,5 +26,9 @@ export function DoubleTapGuard({ actionId, guardsOnMount = false, children }: Do
     return () => clearTimeout(timeout);
   }, [actionId]);
 
-  return <View pointerEvents={actionId === enabledActionId ? "auto" : "none"}>{children}</View>;
+  return (
+    <View className={className} pointerEvents={actionId === enabledActionId ? "auto" : "none"}>
+      {children}
+    </View>
+  );
 }
