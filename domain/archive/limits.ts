@@ -1,6 +1,6 @@
 import { ArchiveError } from "./archive-error";
 
-/** 1,000 stories of 20 pictures with recordings take 41,002 entries and about 10 GB. */
+/** 1,000 stories of 20 pictures with recordings take 41,002 entries and about 9 GB. */
 export const MAX_ENTRY_COUNT = 50_000;
 export const MAX_EXPANDED_BYTE_COUNT = 16_000_000_000;
 /** An entry is held in memory whole. The limit also applies to a board file that is not in an archive. */

@@ -11,6 +11,16 @@ import type { FileStore } from "@/platform/file-store";
 import type { TaskMonitor } from "./task-monitor";
 import { COMPRESSION_METHOD_STORED, computeCrc32, inflateEntry } from "./zip-codec";
 
+/** The fixed part of a local file header. Its last two fields are the lengths of the name and the extra field. */
+const LOCAL_HEADER_BYTE_COUNT = 30;
+
+type ReadRange = (byteOffset: number, byteCount: number) => Promise<Uint8Array>;
+/** A whole FileEntry takes kilobytes, and a backup has thousands. */
+type EntryLocation = Pick<
+  FileEntry,
+  "offset" | "compressedSize" | "uncompressedSize" | "compressionMethod" | "signature"
+>;
+
 export interface ReadOptions {
   /** The CRC-32 check is slow without a JIT compiler. A caller that verifies a native hash turns it off. */
   checksCrc?: boolean;
@@ -18,30 +28,8 @@ export interface ReadOptions {
 
 export interface ZipFile {
   entryNames: ReadonlySet<string>;
-  /** Rejects with ArchiveError when the entry is absent, corrupt, or not exactly of its declared size. */
+  /** Rejects with ArchiveError when the entry is absent, corrupt or too large. */
   readEntry(entryName: string, options?: ReadOptions): Promise<Uint8Array>;
-}
-
-function createRangeReader(fileStore: FileStore, uri: string, fileByteCount: number): Reader<string> {
-  async function readUint8Array(byteOffset: number, requestedByteCount: number): Promise<Uint8Array> {
-    const byteCount = Math.min(requestedByteCount, fileByteCount - byteOffset);
-    assertWithinLimit("size of a range read", byteCount, MAX_ENTRY_BYTE_COUNT);
-    return byteCount > 0 ? fileStore.readFileRange(uri, byteOffset, byteCount) : new Uint8Array(0);
-  }
-
-  function createReadable({ offset = 0, size = fileByteCount } = {}): ReadableStream<Uint8Array> {
-    return new ReadableStream(
-      {
-        async pull(controller) {
-          controller.enqueue(await readUint8Array(offset, size));
-          controller.close();
-        },
-      },
-      { highWaterMark: 0 },
-    );
-  }
-
-  return { size: fileByteCount, readable: createReadable(), createReadable, readUint8Array };
 }
 
 function throwArchiveError(error: unknown): never {
@@ -50,35 +38,33 @@ function throwArchiveError(error: unknown): never {
     : new ArchiveError("corruptFile", `The zip file is invalid: ${String(error)}`, { cause: error });
 }
 
-async function readCentralDirectory(reader: Reader<string>, monitor: TaskMonitor): Promise<Map<string, FileEntry>> {
-  // With passThrough, zip.js never needs the Worker, WebAssembly and DecompressionStream that Hermes lacks.
-  const zipReader = new ZipReader(reader, { passThrough: true, useWebWorkers: false });
-  const entriesByName = new Map<string, FileEntry>();
+async function readCentralDirectory(
+  readRange: ReadRange,
+  fileByteCount: number,
+  monitor: TaskMonitor,
+): Promise<Map<string, EntryLocation>> {
+  // Listing entries uses only these two members of a Reader.
+  const zipReader = new ZipReader({ size: fileByteCount, readUint8Array: readRange } as Reader<unknown>);
+  const locationsByName = new Map<string, EntryLocation>();
   let entryCount = 0;
   let expandedByteCount = 0;
   const entries = zipReader.getEntriesGenerator({ onprogress: (_index, totalCount) => void (entryCount = totalCount) });
-  for await (const entry of entries) {
-    expandedByteCount += entry.uncompressedSize;
+  for await (const { filename, offset, compressedSize, uncompressedSize, compressionMethod, signature } of entries) {
+    expandedByteCount += uncompressedSize;
     assertWithinLimit("entry count", entryCount, MAX_ENTRY_COUNT);
     assertWithinLimit("expanded size", expandedByteCount, MAX_EXPANDED_BYTE_COUNT);
-    if (!entry.directory) {
-      entriesByName.set(entry.filename, entry);
-    }
+    locationsByName.set(filename, { offset, compressedSize, uncompressedSize, compressionMethod, signature });
     await monitor.runCheckpoint();
   }
-  return entriesByName;
+  return locationsByName;
 }
 
-async function readEntryBytes(entry: FileEntry, monitor: TaskMonitor): Promise<Uint8Array> {
-  const rawBytes = new Uint8Array(entry.compressedSize);
-  let byteOffset = 0;
-  const writable = new WritableStream<Uint8Array>({
-    write(chunk) {
-      rawBytes.set(chunk, byteOffset);
-      byteOffset += chunk.length;
-    },
-  });
-  await entry.getData(writable);
+// FileEntry.getData would copy each entry through a chain of web streams, and inflate with APIs that Hermes lacks.
+async function readEntryBytes(readRange: ReadRange, entry: EntryLocation, monitor: TaskMonitor): Promise<Uint8Array> {
+  const nameOffset = entry.offset + LOCAL_HEADER_BYTE_COUNT;
+  const lengths = new DataView((await readRange(nameOffset - 4, 4)).slice().buffer);
+  const dataOffset = nameOffset + lengths.getUint16(0, true) + lengths.getUint16(2, true);
+  const rawBytes = await readRange(dataOffset, entry.compressedSize);
   const isStored = entry.compressionMethod === COMPRESSION_METHOD_STORED;
   return isStored ? rawBytes : inflateEntry(rawBytes, entry.uncompressedSize, monitor);
 }
@@ -87,22 +73,26 @@ async function readEntryBytes(entry: FileEntry, monitor: TaskMonitor): Promise<U
 export async function openZipFile(
   fileStore: FileStore,
   uri: string,
-  byteCount: number,
+  fileByteCount: number,
   monitor: TaskMonitor,
 ): Promise<ZipFile> {
-  const reader = createRangeReader(fileStore, uri, byteCount);
-  const entriesByName = await readCentralDirectory(reader, monitor).catch(throwArchiveError);
+  async function readRange(byteOffset: number, requestedByteCount: number): Promise<Uint8Array> {
+    const byteCount = Math.min(requestedByteCount, fileByteCount - byteOffset);
+    assertWithinLimit("size of a range read", byteCount, MAX_ENTRY_BYTE_COUNT);
+    return byteCount > 0 ? fileStore.readFileRange(uri, byteOffset, byteCount) : new Uint8Array(0);
+  }
+
+  const locationsByName = await readCentralDirectory(readRange, fileByteCount, monitor).catch(throwArchiveError);
 
   return {
-    entryNames: new Set(entriesByName.keys()),
+    entryNames: new Set(locationsByName.keys()),
     async readEntry(entryName, { checksCrc = true } = {}) {
-      const entry = entriesByName.get(entryName);
+      const entry = locationsByName.get(entryName);
       if (entry === undefined) {
         throw new ArchiveError("corruptFile", `The archive has no entry ${entryName}`);
       }
-      const entryByteCount = Math.max(entry.compressedSize, entry.uncompressedSize);
-      assertWithinLimit(`size of ${entryName}`, entryByteCount, MAX_ENTRY_BYTE_COUNT);
-      const bytes = await readEntryBytes(entry, monitor).catch(throwArchiveError);
+      assertWithinLimit(`size of ${entryName}`, entry.uncompressedSize, MAX_ENTRY_BYTE_COUNT);
+      const bytes = await readEntryBytes(readRange, entry, monitor).catch(throwArchiveError);
       if (checksCrc && (await computeCrc32(bytes, monitor)) !== entry.signature) {
         throw new ArchiveError("corruptFile", `The CRC-32 of ${entryName} is not ${entry.signature}`);
       }

@@ -1,6 +1,9 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, screen, userEvent } from "@testing-library/react-native";
 import { router } from "expo-router";
+import { renderRouter } from "expo-router/testing-library";
 import { redirectSystemPath } from "@/app/+native-intent";
+import { ServicesProvider } from "@/store/services";
+import { createFakePlatform } from "@/test/fakes/fake-platform";
 import {
   createStoryFile,
   readFileBytes,
@@ -78,9 +81,13 @@ describe("a link from another app", () => {
 
   test("launches the app into the preview of a file", async () => {
     const path = writeExternalFile(readFileBytes(await createStoryFile(story)), "100% lunch #1.obz");
-    const { user } = await renderApp({ url: redirectSystemPath({ path, initial: true }) });
+    const platform = createFakePlatform();
+    renderRouter("./app", {
+      linking: { getInitialURL: () => redirectSystemPath({ path, initial: true }) },
+      wrapper: ({ children }) => <ServicesProvider platform={platform}>{children}</ServicesProvider>,
+    });
 
-    await pressButtons(user, "Add story");
+    await pressButtons(userEvent.setup(), "Add story");
 
     expect(getButton("Lunch")).toBeOnTheScreen();
   });
@@ -95,10 +102,9 @@ describe("a link from another app", () => {
     expect(screen.queryByText("Lunch")).not.toBeOnTheScreen();
   });
 
-  test("cannot open Settings", async () => {
-    await renderApp({ url: redirectSystemPath({ path: "andthen:///settings", initial: true }) });
-
-    expect(screen).toHavePathname("/");
+  test("cannot open Settings past the supporter lock", () => {
+    expect(redirectSystemPath({ path: "andthen://settings", initial: true })).toBe("/");
+    expect(redirectSystemPath({ path: "andthen://settings", initial: false })).toBeNull();
   });
 });
 

@@ -1,5 +1,3 @@
-// Replaces Node's web streams with those that Expo provides on a phone, before zip.js extends them.
-import "expo/virtual/streams";
 import { zipSync } from "fflate";
 import { createTaskMonitor } from "@/services/archive/task-monitor";
 import { openZipFile } from "@/services/archive/zip-reader";
