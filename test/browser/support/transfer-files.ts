@@ -1,12 +1,13 @@
 import { exportBackup, exportStory } from "@/services/archive/export-archive";
-import { launchDevice, readFileBytes } from "@/test/support/archives";
+import { createFakePlatform } from "@/test/fakes/fake-platform";
 import { buildForeignBoard, createDataUri } from "@/test/support/foreign-boards";
+import { launchServices } from "@/test/support/storage";
 import { deleteTemporaryDirectories } from "@/test/support/temporary-directory";
 import { createPhotoBuffer, createWavBuffer } from "./media";
 
 /** Returns the archive of `stories` with decodable pictures: a backup with `settings`, else the first story. */
 export async function createArchiveBuffer(stories, settings = null) {
-  const services = await launchDevice();
+  const services = await launchServices(createFakePlatform());
   const writeMedia = (uri, bytes) => services.platform.fileStore.writeFile(services.mediaStore.resolveUri(uri), bytes);
   for (const [index, item] of stories.flatMap((story) => story.items).entries()) {
     await writeMedia(
@@ -20,7 +21,7 @@ export async function createArchiveBuffer(stories, settings = null) {
   await Promise.all(stories.map(services.storyLibrary.saveStory));
   await services.settingsRepository.updateSettings(settings ?? {});
   const { uri } = await (settings === null ? exportStory(services, stories[0]) : exportBackup(services));
-  const buffer = readFileBytes(uri);
+  const buffer = Buffer.from(await services.platform.fileStore.readFile(uri));
   deleteTemporaryDirectories();
   return buffer;
 }

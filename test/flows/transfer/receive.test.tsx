@@ -1,6 +1,7 @@
 import { act, screen, userEvent } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { renderRouter } from "expo-router/testing-library";
+import { Linking } from "react-native";
 import { redirectSystemPath } from "@/app/+native-intent";
 import { ServicesProvider } from "@/store/services";
 import { createFakePlatform } from "@/test/fakes/fake-platform";
@@ -82,8 +83,11 @@ describe("a link from another app", () => {
   test("launches the app into the preview of a file", async () => {
     const path = writeExternalFile(readFileBytes(await createStoryFile(story)), "100% lunch #1.obz");
     const platform = createFakePlatform();
+    // The router asks expo-linking on iOS and React Native on Android, but only without an initialUrl.
+    jest.spyOn(require("expo-linking"), "getLinkingURL").mockReturnValueOnce(path);
+    jest.spyOn(Linking, "getInitialURL").mockResolvedValueOnce(path);
     renderRouter("./app", {
-      linking: { getInitialURL: () => redirectSystemPath({ path, initial: true }) },
+      initialUrl: null,
       wrapper: ({ children }) => <ServicesProvider platform={platform}>{children}</ServicesProvider>,
     });
 
