@@ -1,12 +1,18 @@
 import { useEffect, useState } from "react";
 import { Gesture, type PanGesture } from "react-native-gesture-handler";
-import { Easing, type SharedValue, useSharedValue, withTiming } from "react-native-reanimated";
+import { type SharedValue, useSharedValue, withTiming } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 import { dampOverscroll, getSwipeTargetIndex, type Swipe } from "@/domain/swipe";
 
+function easeOutCubic(progress: number): number {
+  "worklet";
+  // A slow frame's timestamp can precede the animation's start. Negative progress would move the pages off screen.
+  return 1 - (1 - Math.max(progress, 0)) ** 3;
+}
+
 /** A touch that moves less than this, as an unsteady hand does, is still a tap. */
 const ACTIVATION_DISTANCE_DP = 20;
-const PAGE_TURN_TIMING = { duration: 260, easing: Easing.out(Easing.cubic) };
+const PAGE_TURN_TIMING = { duration: 260, easing: easeOutCubic };
 
 interface SwipePagingOptions {
   index: number;
