@@ -10,7 +10,10 @@ const PHOTOGRAPH_CREDITS = [
   `${builtInStories.credit}. Licence: ${builtInStories.license}.`,
   builtInStories.stories.map(({ title, contributor }) => `${title}: ${contributor}`).join("\n"),
 ];
-const SYMBOL_CREDITS = Object.values(SYMBOL_SETS).map((symbolSet) => symbolSet.attribution);
+const SYMBOL_CREDITS = [
+  ...Object.values(SYMBOL_SETS).map((symbolSet) => symbolSet.attribution),
+  "Symbol search uses WordNet 3.1, copyright 2011 Princeton University.",
+];
 const INTERFACE_CREDITS = [
   "Atkinson Hyperlegible Next by the Braille Institute. Licence: SIL Open Font License 1.1.",
   "Material Symbols by Google. Licence: Apache 2.0. On iPhone and iPad, SF Symbols by Apple.",
