@@ -49,7 +49,7 @@ defineScene("editor-importing", async ({ app, page }) => {
   await openNewStory(app);
   await app.suspendMediaWrites();
   await app.chooseFiles("Gallery", await createPhotoFiles(3));
-  await page.getByRole("progressbar").waitFor();
+  await page.getByRole("progressbar", { name: "Adding photos" }).waitFor();
 });
 
 defineScene("editor-photo-failed", async ({ app, page }) => {
