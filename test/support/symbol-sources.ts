@@ -1,7 +1,7 @@
 import { strToU8, zipSync } from "fflate";
 import sharp from "sharp";
 
-export function createSvgText(content) {
+function createSvgText(content) {
   return `<svg xmlns="http://www.w3.org/2000/svg" width="100" height="100">${content}</svg>`;
 }
 

@@ -13,7 +13,11 @@ const MIN_COMMON_WORD_COUNT = 150;
 
 function createWordFormTable(searchableWords: Set<string>, lexicon: Lexicon): Map<string, string[]> {
   const table = new Map<string, string[]>();
-  for (const word of new Set([...lexicon.wordCounts.keys(), ...searchableWords])) {
+  // The corpus lacks rare plurals. Those that only add an "s" are found as one-letter typos.
+  const plurals = [...searchableWords].map((word) =>
+    word.replace(/(s|x|[cs]h)$/, "$1es").replace(/(?<![aeiou])y$/, "ies"),
+  );
+  for (const word of new Set([...lexicon.wordCounts.keys(), ...searchableWords, ...plurals])) {
     const forms = lexicon.listOtherForms(word).filter((form) => searchableWords.has(form));
     if (forms.length > 0) {
       table.set(word, forms);

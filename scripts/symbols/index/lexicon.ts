@@ -5,6 +5,8 @@ import { loadWordNet, type WordNet } from "./wordnet";
 
 /** A form that is much more frequent than its stem is a word of its own: "tired" is not about a tire. */
 const MAX_INFLECTION_COUNT_RATIO = 6;
+const UNINFLECTED_WORDS = new Set(["clothes", "evening", "pants"]);
+const NUMBER_WORDS = "zero one two three four five six seven eight nine ten eleven twelve".split(" ");
 
 /** General knowledge of English, independent of any symbol set. Words are lower-case unless stated otherwise. */
 export interface Lexicon extends WordNet {
@@ -22,7 +24,7 @@ export function loadLexicon(): Lexicon {
   const wordCounts = new Map(subtitleWords.map(({ word, count }) => [word.toLowerCase(), count]));
   const getCount = (word: string) => wordCounts.get(word) ?? 1;
   const usualSpellings = new Set(subtitleWords.map(({ word }) => word));
-  const otherSpellings = new Map<string, string>();
+  const otherSpellings = new Map(NUMBER_WORDS.map((word, number) => [String(number), word]));
   for (const [american, british] of Object.entries(britishByAmericanSpelling)) {
     otherSpellings.set(american, british).set(british, american);
   }
@@ -31,10 +33,13 @@ export function loadLexicon(): Lexicon {
     ...wordNet,
     wordCounts,
     listOtherForms(word) {
+      if (UNINFLECTED_WORDS.has(word)) {
+        return [];
+      }
       const stems = [lemmatizer.verb(word), lemmatizer.adjective(word)].filter(
         (stem) => getCount(word) <= MAX_INFLECTION_COUNT_RATIO * getCount(stem),
       );
-      const baseForms = [word, lemmatizer.noun(word), ...stems];
+      const baseForms = [word, lemmatizer.noun(word), word.replace(/(?<=..)men$/, "man"), ...stems];
       const forms = new Set(baseForms.flatMap((form) => [form, otherSpellings.get(form) ?? form]));
       return [...forms].filter((form) => form !== word && form.length > 1);
     },

@@ -4,7 +4,7 @@ import type { RankedEntry } from "./ranked-entries";
 import { getPhraseKey } from "./synonym-tables";
 import topicDefinitions from "./topic-definitions.json";
 
-const MAX_TOPIC_ENTRY_COUNT = 90;
+const MAX_TOPIC_ENTRY_COUNT = 48;
 
 type WordTables = Record<"phrases" | "equivalents" | "words", EntryMap>;
 type TopicDefinition = (typeof topicDefinitions)[number];
@@ -20,31 +20,46 @@ function listTopicEntries(
 ): RankedEntry[] {
   const categories = definition.categories.split(", ");
   const isInCategory = ({ symbol }: RankedEntry) => symbol.categories.some((category) => categories.includes(category));
+  const isNounInCategory = (entry: RankedEntry) => isInCategory(entry) && !isVerb(entry);
+  const topicEntries: RankedEntry[] = [];
+  const isUnused = (entry: RankedEntry) =>
+    topicEntries.every(({ keyword, symbol }) => keyword !== entry.keyword && symbol !== entry.symbol);
+
+  function listUnusedEntries(table: EntryMap, word: string): RankedEntry[] {
+    return (table.get(getPhraseKey(word)) ?? [])
+      .flatMap((entryIndex) => entries.get(entryIndex) ?? [])
+      .filter(isUnused);
+  }
 
   /** The categories select the sense: "water" under Drinks is the drink, not watering a plant. */
-  function findBestEntry(word: string): RankedEntry | undefined {
-    const listEntries = (table: EntryMap) =>
-      (table.get(getPhraseKey(word)) ?? []).flatMap((entryIndex) => entries.get(entryIndex) ?? []);
-    const candidates = [...listEntries(tables.phrases), ...listEntries(tables.equivalents)];
+  function selectSense(candidates: RankedEntry[]): RankedEntry | undefined {
     return (
+      candidates.find(isNounInCategory) ??
       candidates.find(isInCategory) ??
       candidates.find((entry) => !isVerb(entry)) ??
-      candidates.at(0) ??
-      listEntries(tables.words).find(isInCategory)
+      candidates.at(0)
     );
   }
 
-  const wordEntries = definition.words.split(", ").flatMap((word) => findBestEntry(word) ?? []);
-  const categoryEntries = [...entries.values()].filter((entry) => entry.isMainKeyword && isInCategory(entry));
-  return [...wordEntries, ...categoryEntries]
-    .filter(
-      (entry, index, all) =>
-        index === all.findIndex((other) => other.keyword === entry.keyword || other.symbol === entry.symbol),
-    )
-    .slice(0, MAX_TOPIC_ENTRY_COUNT);
+  for (const word of definition.words.split(", ")) {
+    const phraseEntries = listUnusedEntries(tables.phrases, word);
+    const entry =
+      selectSense(phraseEntries.filter(({ keyword }) => keyword === word)) ??
+      selectSense([...phraseEntries, ...listUnusedEntries(tables.equivalents, word)]) ??
+      listUnusedEntries(tables.words, word).find(isNounInCategory);
+    if (entry !== undefined) {
+      topicEntries.push(entry);
+    }
+  }
+  for (const entry of entries.values()) {
+    if (entry.isMainKeyword && isNounInCategory(entry) && isUnused(entry)) {
+      topicEntries.push(entry);
+    }
+  }
+  return topicEntries.slice(0, MAX_TOPIC_ENTRY_COUNT);
 }
 
-/** A topic has the best of `entries` for each of its everyday words, then those in its categories, one a keyword. */
+/** A topic has the best of `entries` for each of its everyday words, then the nouns in its categories. */
 export function createTopics(entries: RankedEntry[], tables: WordTables): SymbolTopic[] {
   const entriesByIndex = new Map(entries.map((entry) => [entry.entryIndex, entry]));
   return topicDefinitions

@@ -8,8 +8,9 @@ const WORD_PATTERN = /\p{L}{2,}/gu;
 /** "Smets Monday" and "april modem" are the calendar cards of single schools, with Dutch text. */
 const CALENDAR_WORD_PATTERN = /\b((mon|tues|wednes|thurs|fri|satur|sun)day|modem)\b/i;
 const HOLIDAY_PATTERN = /^(ash|easter|good|palm) /i;
-/** Mistranslations, and pictures with Dutch text, whose words happen to be in the lexicon. */
-const UNUSABLE_NAME_PATTERN = /\b(piet|ja|nee|oui|ov|gigo|bullshit|free day|(educational|pedagogical) s\w+)\b/i;
+/** Mistranslations ("father" is a monk), and pictures with Dutch text, whose words happen to be in the lexicon. */
+const UNUSABLE_NAME_PATTERN =
+  /\b(piet|ja|nee|oui|ov|gigo|bullshit|^father$|free day|(educational|pedagogical) s\w+)\b/i;
 
 /** Turns a file name without its extension into a caption. Returns null for a name that is not English. */
 export function parseScleraName(name: string, lexicon: Lexicon): string | null {

@@ -8,7 +8,7 @@ import { buildSymbolDescription } from "@/test/fakes/symbol-assets";
 const ORDINARY_KEYWORDS = [
   "coffee cup, coffee, café, T-shirt, ice cream, wheelchair, swimming pool, colour, potato, knife, child, buy, eat",
   "mother, television, refrigerator, lorry, doctor, dog, sandwich, umbrella, pharmacy, friend, wine, violin",
-  "wash, hand, wash the hands, take, bus, go, walk, daughter, read, newspaper, pen, chicken breast, massage, I",
+  "wash, hand, wash the hands, take, bus, go, walk, daughter, read, newspaper, pen, chicken breast, massage, I, tire",
 ].flatMap((keywords) => keywords.split(", "));
 
 const SYMBOLS = [
@@ -88,6 +88,10 @@ test("finds a filler word that is searched for alone", () => {
 
 test("does not take a common word for a typo", () => {
   expect(listKeywords("wife")).toEqual([]);
+});
+
+test("does not take a word for an inflection of a much rarer word", () => {
+  expect(listKeywords("tired")).toEqual([]);
 });
 
 test.each(["", "  ", "?!", "🙂", "constructor", "__proto__", "狗"])("finds nothing for %j", (query) => {
