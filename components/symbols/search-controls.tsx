@@ -31,7 +31,7 @@ export function SearchControls({ query, contentHeight, onChangeQuery }: SearchCo
 
   return (
     <View className={mergeClassNames("gap-2.5", hasSideColumn && "flex-row flex-wrap items-center")}>
-      <View className={mergeClassNames(hasSideColumn && "min-w-48 flex-1")}>
+      <View className={mergeClassNames(hasSideColumn && "grow-4 basis-40")}>
         <TextField
           label="Search"
           placeholder="Search"
@@ -57,13 +57,15 @@ export function SearchControls({ query, contentHeight, onChangeQuery }: SearchCo
         />
       </View>
       {showsTabs && (
-        <SegmentedControl
-          label="Symbol set"
-          optionRole="tab"
-          options={symbolCatalog.setIds.map((setId) => ({ value: setId, label: SYMBOL_SETS[setId].name }))}
-          selectedValue={selectedSetId}
-          onChange={symbolCatalog.selectSet}
-        />
+        <View className={mergeClassNames(hasSideColumn && "grow")}>
+          <SegmentedControl
+            label="Symbol set"
+            optionRole="tab"
+            options={symbolCatalog.setIds.map((setId) => ({ value: setId, label: SYMBOL_SETS[setId].name }))}
+            selectedValue={selectedSetId}
+            onChange={symbolCatalog.selectSet}
+          />
+        </View>
       )}
     </View>
   );

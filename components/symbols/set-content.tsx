@@ -61,6 +61,13 @@ export function SetContent({
     keyword: name,
   }));
   return (
-    <SymbolGrid contentKey={setId} symbols={covers} textVariant="label" footer={footer} onPressSymbol={openTopic} />
+    <SymbolGrid
+      contentKey={setId}
+      symbols={covers}
+      heading="Choose a topic"
+      textVariant="label"
+      footer={footer}
+      onPressSymbol={openTopic}
+    />
   );
 }

@@ -1,6 +1,7 @@
 import { type ReactNode, useDeferredValue, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { AppText } from "@/components/ui/app-text";
+import { DoubleTapGuard } from "@/components/ui/double-tap-guard";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { ScreenTitle } from "@/components/ui/screen-title";
@@ -41,23 +42,26 @@ export function SymbolBrowserScreen({ replacedItemId }: { replacedItemId: string
     </ScreenHeader>
   );
 
+  // The second tap of a double tap on a topic would add the symbol that takes its position.
   return (
-    <Screen header={header}>
-      <View className="flex-1" onLayout={onLayout}>
-        <View className="gap-2 px-4 pb-1.5">
-          {hasFullLayout && <ScreenTitle title="Symbols" />}
-          <SearchControls query={query} contentHeight={height} onChangeQuery={changeQuery} />
+    <DoubleTapGuard actionId={`${setId}:${topicName}`} className="flex-1">
+      <Screen header={header}>
+        <View className="flex-1" onLayout={onLayout}>
+          <View className="gap-2 px-4 pb-1.5">
+            {hasFullLayout && <ScreenTitle title="Symbols" />}
+            <SearchControls query={query} contentHeight={height} onChangeQuery={changeQuery} />
+          </View>
+          <SetContent
+            setId={setId}
+            query={deferredQuery}
+            topicName={topicName}
+            footer={hasFullLayout ? null : <SetAttribution setId={setId} className="px-1.5 pb-1" />}
+            onChangeTopic={setTopicName}
+            onChooseSymbol={chooseSymbol}
+          />
+          {hasFullLayout && <SetAttribution setId={setId} className="border-t border-border px-4" />}
         </View>
-        <SetContent
-          setId={setId}
-          query={deferredQuery}
-          topicName={topicName}
-          footer={hasFullLayout ? null : <SetAttribution setId={setId} className="px-1.5 pb-1" />}
-          onChangeTopic={setTopicName}
-          onChooseSymbol={chooseSymbol}
-        />
-        {hasFullLayout && <SetAttribution setId={setId} className="border-t border-border px-4" />}
-      </View>
-    </Screen>
+      </Screen>
+    </DoubleTapGuard>
   );
 }

@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
 import { useWindowDimensions, View } from "react-native";
-import type { TextVariant } from "@/components/ui/app-text";
+import { AppText, type TextVariant } from "@/components/ui/app-text";
 import { getSymbolImageId, type SymbolEntry } from "@/domain/symbols/symbol-index";
 import { useMeasuredSize } from "@/hooks/use-measured-size";
 import { useTextScale } from "@/hooks/use-text-scale";
@@ -17,7 +17,7 @@ export interface SymbolGridProps {
   contentKey: string;
   symbols: SymbolEntry[];
   textVariant?: TextVariant;
-  header?: ReactElement;
+  heading?: string;
   footer: ReactElement | null;
   onPressSymbol: (symbol: SymbolEntry) => unknown;
 }
@@ -26,7 +26,7 @@ export function SymbolGrid({
   contentKey,
   symbols,
   textVariant = "detail",
-  header,
+  heading,
   footer,
   onPressSymbol,
 }: SymbolGridProps): ReactNode {
@@ -50,7 +50,13 @@ export function SymbolGrid({
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        ListHeaderComponent={header}
+        ListHeaderComponent={
+          heading === undefined ? null : (
+            <AppText role="heading" variant="subheading" className="px-1.5 py-1">
+              {heading}
+            </AppText>
+          )
+        }
         ListFooterComponent={footer}
         contentContainerStyle={{ paddingHorizontal: 11, paddingBottom: 6 }}
       />

@@ -11,7 +11,10 @@ export function SymbolImage({ symbol, className }: { symbol: SymbolEntry; classN
   const image = useSymbolImage(symbol);
 
   return (
-    <View className={mergeClassNames("overflow-hidden rounded-xl border-continuous bg-white", className)}>
+    <View
+      testID="symbol-image"
+      className={mergeClassNames("overflow-hidden rounded-xl border-continuous bg-white", className)}
+    >
       {image === "failed" ? (
         <MissingPicture />
       ) : (

@@ -1,5 +1,4 @@
 import type { ReactNode } from "react";
-import { AppText } from "@/components/ui/app-text";
 import { getSymbolEntry, type SymbolIndex, type SymbolTopic } from "@/domain/symbols/symbol-index";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useHardwareBack } from "@/hooks/use-hardware-back";
@@ -20,11 +19,7 @@ export function TopicSymbols({ index, topic, onClose, ...gridProps }: TopicSymbo
     <SymbolGrid
       contentKey={index.setId}
       symbols={topic.entryIndexes.map((entryIndex) => getSymbolEntry(index, entryIndex))}
-      header={
-        <AppText role="heading" variant="subheading" className="px-1.5 py-1">
-          {topic.name}
-        </AppText>
-      }
+      heading={topic.name}
       {...gridProps}
     />
   );

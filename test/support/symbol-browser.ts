@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { DOUBLE_TAP_INTERVAL_MS } from "@/components/ui/double-tap-guard";
 import { advanceTime, pressButtons, renderApp } from "./render-app";
 
 /** Launches the app and opens the symbol browser from a new story. */
@@ -8,6 +9,14 @@ export async function openSymbolBrowser(options = {}) {
   return app;
 }
 
+/** Like pressButtons, with a delay that keeps two presses from counting as a double tap. */
+export async function pressButtonsSlowly(user, ...names) {
+  for (const name of names) {
+    await pressButtons(user, name);
+    await advanceTime(DOUBLE_TAP_INTERVAL_MS);
+  }
+}
+
 export async function typeQuery(user, query) {
   await user.type(await screen.findByLabelText("Search"), query);
   await advanceTime();
@@ -15,7 +24,7 @@ export async function typeQuery(user, query) {
 
 export async function selectTab(user, name) {
   await user.press(screen.getByRole("tab", { name }));
-  await advanceTime();
+  await advanceTime(DOUBLE_TAP_INTERVAL_MS);
 }
 
 /** Turns `platform` into a build without the set. It takes effect at the next launch. */

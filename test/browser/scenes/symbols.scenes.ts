@@ -1,3 +1,4 @@
+import { expect } from "@playwright/test";
 import { defineScene } from "@/test/browser/support/scene";
 
 /** The height of the iOS keyboard with its suggestion bar. */
@@ -12,17 +13,27 @@ async function openSymbolBrowser({ app, page }, query = "") {
   }
 }
 
-defineScene("symbols-topics", (fixtures) => openSymbolBrowser(fixtures));
+/** Declares a scene that ends when every rendered cell has its picture. */
+function defineGridScene(name, arrangeScene) {
+  defineScene(name, async (fixtures) => {
+    await arrangeScene(fixtures);
+    const frames = fixtures.page.getByTestId("symbol-image");
+    await frames.first().waitFor();
+    await expect(frames.filter({ hasNot: fixtures.page.locator("img") })).toHaveCount(0);
+  });
+}
 
-defineScene("symbols-topic", async (fixtures) => {
+defineGridScene("symbols-topics", (fixtures) => openSymbolBrowser(fixtures));
+
+defineGridScene("symbols-topic", async (fixtures) => {
   await openSymbolBrowser(fixtures);
   await fixtures.page.getByRole("tab").last().click();
   await fixtures.app.pressButtons("People");
 });
 
-defineScene("symbols-results", (fixtures) => openSymbolBrowser(fixtures, "coffee"));
+defineGridScene("symbols-results", (fixtures) => openSymbolBrowser(fixtures, "coffee"));
 
-defineScene("symbols-above-keyboard", async (fixtures) => {
+defineGridScene("symbols-above-keyboard", async (fixtures) => {
   await openSymbolBrowser(fixtures, "wheelchair");
   const { width, height } = fixtures.page.viewportSize();
   await fixtures.page.setViewportSize({

@@ -1,7 +1,13 @@
 import { screen } from "@testing-library/react-native";
 import { createFakePlatform } from "@/test/fakes/fake-platform";
 import { advanceTime, getButton, pressButtons, renderApp } from "@/test/support/render-app";
-import { deleteSymbolSet, openSymbolBrowser, typeQuery, selectTab } from "@/test/support/symbol-browser";
+import {
+  deleteSymbolSet,
+  openSymbolBrowser,
+  pressButtonsSlowly,
+  typeQuery,
+  selectTab,
+} from "@/test/support/symbol-browser";
 
 function listTabNames() {
   return screen.getAllByRole("tab").map((tab) => tab.props.accessibilityLabel);
@@ -51,10 +57,18 @@ describe("topics", () => {
     expect(screen.queryByRole("button", { name: "dog" })).toBeNull();
   });
 
+  test("add no symbol on a double tap", async () => {
+    const { user } = await openSymbolBrowser();
+
+    await pressButtons(user, "Drinks", "tea");
+
+    expect(screen.getByRole("heading", { name: "Drinks" })).toBeOnTheScreen();
+  });
+
   test("return on Back from a topic", async () => {
     const { user } = await openSymbolBrowser();
 
-    await pressButtons(user, "Drinks", "Back");
+    await pressButtonsSlowly(user, "Drinks", "Back");
 
     expect(getButton("Animals")).toBeOnTheScreen();
   });

@@ -2,7 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { parseImageBytes } from "@/test/fakes/image-codec";
 import { advanceTime, getButton, pressButtons, renderApp } from "@/test/support/render-app";
 import { launchServices, listStoredMediaUris } from "@/test/support/storage";
-import { deleteSymbolSet, openSymbolBrowser, typeQuery } from "@/test/support/symbol-browser";
+import { deleteSymbolSet, openSymbolBrowser, pressButtonsSlowly, typeQuery } from "@/test/support/symbol-browser";
 
 async function readDraftItems(platform) {
   return (await launchServices(platform)).draftRepository.draft.getValue().items;
@@ -73,7 +73,7 @@ describe("tapping a symbol", () => {
 
   test("adds one picture when two symbols are tapped together", async () => {
     const { user } = await openSymbolBrowser();
-    await pressButtons(user, "Drinks");
+    await pressButtonsSlowly(user, "Drinks");
 
     fireEvent.press(getButton("coffee"));
     fireEvent.press(getButton("tea"));
@@ -98,7 +98,7 @@ describe("tapping a symbol", () => {
     const { platform, user } = await renderApp();
     platform.imagePicker.isCameraDenied = true;
 
-    await pressButtons(user, "New story", "Camera", "Not now", "Symbols", "Drinks", "tea");
+    await pressButtonsSlowly(user, "New story", "Camera", "Not now", "Symbols", "Drinks", "tea");
 
     expect(getButton("Edit picture 1")).toBeOnTheScreen();
   });
@@ -106,7 +106,7 @@ describe("tapping a symbol", () => {
   test("reports full storage, and succeeds once there is space", async () => {
     const { platform, user } = await openSymbolBrowser();
     platform.storageFaults.isStorageFull = true;
-    await pressButtons(user, "Drinks", "tea");
+    await pressButtonsSlowly(user, "Drinks", "tea");
     expect(screen.getByText(/^The symbol was not added\. The phone's storage may be full/)).toBeOnTheScreen();
 
     platform.storageFaults.isStorageFull = false;
@@ -117,7 +117,7 @@ describe("tapping a symbol", () => {
 
   test("makes a story that keeps its pictures without the set and without the cache", async () => {
     const { platform, user, restartApp } = await openSymbolBrowser();
-    await pressButtons(user, "Drinks", "tea", "Add picture", "Symbols", "Animals", "dog");
+    await pressButtonsSlowly(user, "Drinks", "tea", "Add picture", "Symbols", "Animals", "dog");
     await user.type(screen.getByLabelText("Title"), "Sunday");
     await pressButtons(user, "Save");
 
@@ -132,11 +132,11 @@ describe("tapping a symbol", () => {
 });
 
 describe("replacing a picture with a symbol", () => {
-  const replaceWithDog = (user) => pressButtons(user, "Edit picture 1", "Replace", "Symbols", "Animals", "dog");
+  const replaceWithDog = (user) => pressButtonsSlowly(user, "Edit picture 1", "Replace", "Symbols", "Animals", "dog");
 
   test("keeps a caption that the supporter wrote", async () => {
     const { platform, user } = await openSymbolBrowser();
-    await pressButtons(user, "Drinks", "tea");
+    await pressButtonsSlowly(user, "Drinks", "tea");
     await writeCaption(user, 1, "Our walk");
 
     await replaceWithDog(user);
@@ -148,7 +148,7 @@ describe("replacing a picture with a symbol", () => {
 
   test("replaces the keyword of the previous symbol", async () => {
     const { user } = await openSymbolBrowser();
-    await pressButtons(user, "Drinks", "tea");
+    await pressButtonsSlowly(user, "Drinks", "tea");
 
     await replaceWithDog(user);
 
