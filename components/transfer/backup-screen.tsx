@@ -1,5 +1,4 @@
 import type { ReactNode } from "react";
-import { SettingsPage } from "@/components/settings/settings-page";
 import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
 import { useArchiveSharing } from "@/hooks/use-archive-sharing";
@@ -10,6 +9,7 @@ import { LibrarySummaryCard } from "./library-summary-card";
 import { OmissionsNotice } from "./omissions-notice";
 import { RestoreLinkCard } from "./restore-link-card";
 import { TaskFooter } from "./task-footer";
+import { TransferPage } from "./transfer-page";
 import { formatFileSize } from "./transfer-text";
 
 export function BackupScreen(): ReactNode {
@@ -29,13 +29,13 @@ export function BackupScreen(): ReactNode {
   }
 
   return (
-    <SettingsPage title="Backup" subtitle="Keep a copy off this phone." footer={renderFooter()}>
+    <TransferPage title="Backup" subtitle="Keep a copy off this phone." footer={renderFooter()}>
       {state.status === "succeeded" && (
         <>
           <Notice
             icon="checkCircle"
             tone="correct"
-            title={`The file is ready (${formatFileSize(state.result.byteCount)})`}
+            title={`File ready, ${formatFileSize(state.result.byteCount)}`}
             message="Check that you saved it somewhere else, such as a cloud drive or a computer."
           />
           <OmissionsNotice omissions={state.result.omissions} />
@@ -46,6 +46,6 @@ export function BackupScreen(): ReactNode {
       )}
       <LibrarySummaryCard userStories={userStories} />
       {state.status !== "running" && <RestoreLinkCard />}
-    </SettingsPage>
+    </TransferPage>
   );
 }

@@ -27,7 +27,7 @@ export function SendScreen({ story }: { story: Story }): ReactNode {
   }
 
   return (
-    <TransferPage title="Send story" subtitle="The other phone needs And Then." footer={renderFooter()}>
+    <TransferPage title="Send story" subtitle="It opens in And Then." footer={renderFooter()}>
       {state.status === "failed" && (
         <Notice icon="error" tone="destructive" title="The file was not made" message={getRetryAdvice(state.error)} />
       )}

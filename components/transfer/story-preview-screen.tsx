@@ -30,7 +30,7 @@ export function StoryPreviewScreen({ stagedImport }: { stagedImport: StagedImpor
     >
       {status === "changed" && <StoredVersionNotice storyId={id} isBeingEdited={isBeingEdited} />}
       {status !== "duplicate" && <OmissionsNotice omissions={stagedImport.omissions} />}
-      <StoryContentsCard title={title} items={items} />
+      <StoryContentsCard title={status === "changed" ? `In the file: ${title}` : title} items={items} />
     </TransferPage>
   );
 }

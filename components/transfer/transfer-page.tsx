@@ -11,7 +11,7 @@ interface TransferPageProps {
   children: ReactNode;
 }
 
-/** The frame of the Send and Receive screens. Their content has no control, so it takes keyboard focus to scroll. */
+/** The frame of Send, Receive and Backup. Its content often has no control, so it takes keyboard focus to scroll. */
 export function TransferPage({ title, subtitle, footer, children }: TransferPageProps): ReactNode {
   return (
     <Screen header={<ScreenHeader />} footer={footer}>

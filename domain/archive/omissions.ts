@@ -2,6 +2,7 @@ import { MAX_CAPTION_LENGTH, MAX_ITEM_COUNT, MAX_RECORDING_DURATION_MS, MAX_TITL
 import { formatCount } from "@/utils/format-count";
 
 const OMISSION_DESCRIPTIONS = {
+  unreadableStory: (count) => `${formatCount(count, "story", "stories")} could not be read.`,
   missingPicture: (count) => `${formatCount(count, "picture is", "pictures are")} missing.`,
   missingRecording: (count) => `${formatCount(count, "recording is", "recordings are")} missing.`,
   excessPicture: (count) => `${formatCount(count, "picture is", "pictures are")} over the limit of ${MAX_ITEM_COUNT}.`,

@@ -22,7 +22,7 @@ export interface ExportedArchive {
   /** The absolute URI of a temporary file. */
   uri: string;
   byteCount: number;
-  /** The pictures and recordings whose files are missing. */
+  /** Missing media files and, for a backup, unreadable story records. */
   omissions: Omission[];
 }
 
@@ -120,5 +120,8 @@ export async function exportBackup(services: AppServices, options: TaskOptions =
     throw new RangeError("The library has no user story, and an archive requires a root board");
   }
   const settings = backupSettingsSchema.parse(services.settingsRepository.settings.getValue());
-  return exportArchive(services, { fileName: createBackupFileName(new Date()), stories, settings }, options);
+  const fileName = createBackupFileName(new Date());
+  const archive = await exportArchive(services, { fileName, stories, settings }, options);
+  const unreadableStories = services.storyRepository.listUnreadableStoryIds().map((): Omission => "unreadableStory");
+  return { ...archive, omissions: [...unreadableStories, ...archive.omissions] };
 }

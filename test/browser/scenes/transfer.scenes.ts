@@ -100,6 +100,11 @@ defineReceiveScene("receive-too-few-pictures", {
 
 defineReceiveScene("receive-damaged", { createFile: () => Buffer.from("PK"), expectedText: "This file is damaged" });
 
+defineReceiveScene("receive-unknown-format", {
+  createFile: () => Buffer.from("%PDF-1.7"),
+  expectedText: "This file is not a story",
+});
+
 defineScene("transfer-receive-progress", async ({ app, page }) => {
   await app.openApp();
   await app.suspendMediaWrites();

@@ -11,6 +11,7 @@ import {
   readJsonEntry,
   readZipEntries,
 } from "@/test/support/archives";
+import { launchServices } from "@/test/support/storage";
 import { buildRecording, buildStory } from "@/test/support/stories";
 
 async function exportRootBoard(story) {
@@ -101,6 +102,15 @@ test("a backup leaves out the built-in stories", async () => {
   const { paths } = readJsonEntry(await createBackupFile([story]), "manifest.json");
 
   expect(Object.keys(paths.boards)).toEqual([story.id]);
+});
+
+test("a backup reports a story that could not be read", async () => {
+  const { platform } = await launchDevice(buildStory());
+  platform.keyValueStore.values.set("story:corrupt", "{");
+
+  const { omissions } = await exportBackup(await launchServices(platform));
+
+  expect(omissions).toEqual(["unreadableStory"]);
 });
 
 test("a backup does not contain the supporter code", async () => {
