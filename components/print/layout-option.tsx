@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { AppText } from "@/components/ui/app-text";
 import { BasePressable } from "@/components/ui/base-pressable";
 import { Icon } from "@/components/ui/icon";
@@ -8,6 +8,10 @@ import type { StoryItem } from "@/domain/story";
 import { useWindowClass } from "@/hooks/use-window-class";
 import { mergeClassNames } from "@/utils/merge-class-names";
 import { PagePreview } from "./page-preview";
+
+const MIN_PREVIEW_WIDTH = 88;
+/** The window height that the header, the title and the footer need. The two previews share the rest. */
+const RESERVED_HEIGHT = 440;
 
 interface LayoutOptionProps {
   layout: PrintLayout;
@@ -21,8 +25,9 @@ interface LayoutOptionProps {
 
 export function LayoutOption(props: LayoutOptionProps): ReactNode {
   const { layout, label, description, items, isSelected, isDisabled, onSelect } = props;
-  const { isNarrow, hasSideColumn, isTablet } = useWindowClass();
-  const phonePreviewWidth = isNarrow || hasSideColumn ? 88 : 132;
+  const { isNarrow, isTablet } = useWindowClass();
+  const { width, height } = useWindowDimensions();
+  const previewWidth = Math.max(MIN_PREVIEW_WIDTH, Math.min(width, height - RESERVED_HEIGHT) / 3);
 
   return (
     <BasePressable
@@ -32,14 +37,14 @@ export function LayoutOption(props: LayoutOptionProps): ReactNode {
       aria-checked={isSelected}
       disabled={isDisabled}
       className={mergeClassNames(
-        "items-center gap-3.5 rounded-card border-3 border-continuous bg-card p-3 shadow-card",
-        isTablet ? "flex-1 p-5" : "flex-row",
+        "flex-row items-center gap-3.5 rounded-card border-3 border-continuous bg-card p-3 shadow-card",
+        isTablet && "gap-8 p-5",
         isSelected ? "border-primary" : "border-card",
       )}
       onPress={onSelect}
     >
-      <PagePreview layout={layout} items={items} width={isTablet ? 232 : phonePreviewWidth} />
-      <View className={mergeClassNames("gap-1", isTablet ? "items-center" : "flex-1")}>
+      <PagePreview layout={layout} items={items} width={previewWidth} />
+      <View className="flex-1 gap-1">
         <View
           className={mergeClassNames(
             "size-8 items-center justify-center rounded-full",

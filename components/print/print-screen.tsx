@@ -10,7 +10,6 @@ import { ScreenTitle } from "@/components/ui/screen-title";
 import type { PrintLayout } from "@/domain/print-document";
 import type { Story } from "@/domain/story";
 import { useWindowClass } from "@/hooks/use-window-class";
-import { mergeClassNames } from "@/utils/merge-class-names";
 import { LayoutOption } from "./layout-option";
 import { useStoryPrinting } from "./use-story-printing";
 
@@ -22,7 +21,7 @@ const LAYOUT_OPTIONS = [
 export function PrintScreen({ story }: { story: Story }): ReactNode {
   const [selectedLayout, setSelectedLayout] = useState<PrintLayout>("sheet");
   const { completedCount, printStory } = useStoryPrinting(story);
-  const { hasSideColumn, isTablet } = useWindowClass();
+  const { hasSideColumn } = useWindowClass();
   const title = <ScreenTitle title="Print" subtitle={story.title} />;
 
   return (
@@ -48,7 +47,7 @@ export function PrintScreen({ story }: { story: Story }): ReactNode {
     >
       <ScreenScrollView>
         {!hasSideColumn && title}
-        <View role="radiogroup" aria-label="Layout" className={mergeClassNames("gap-3", isTablet && "flex-row")}>
+        <View role="radiogroup" aria-label="Layout" className="gap-3">
           {LAYOUT_OPTIONS.map((option) => (
             <LayoutOption
               key={option.layout}
