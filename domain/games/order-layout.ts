@@ -17,8 +17,8 @@ export const TRAY_PADDING = 10;
 const SLOT_HEIGHT_FRACTIONS = Array.from({ length: 31 }, (_fraction, index) => 0.2 + index * 0.02);
 /** A tile that is cut off at the edge shows that the tray scrolls. */
 const PARTIAL_TILE_FRACTION = 0.2;
-/** The tray empties during play, so larger tray pictures are not worth smaller slots beyond this ratio. */
-const MAX_TRAY_TO_SLOT_AREA_RATIO = 1.6;
+/** Each picture is seen in the tray and in a slot, so neither scores for being more than this much larger. */
+const MAX_AREA_RATIO = 1.6;
 const MAX_TRAY_ROW_HEIGHT_FRACTION = 0.45;
 /** The minimum size of a touch target. */
 const MIN_IMAGE_HEIGHT = 48;
@@ -32,8 +32,9 @@ export interface OrderLayout {
 /** Sums the logarithm of each picture's area, which favours even sizes over a few large pictures. */
 function getLayoutScore({ slotLayout, trayLayout }: OrderLayout, slotCount: number, trayTileCount: number): number {
   const slotArea = getUsefulArea(slotLayout);
-  const trayTileArea = Math.min(getUsefulArea(trayLayout), MAX_TRAY_TO_SLOT_AREA_RATIO * slotArea);
-  return slotCount * Math.log(slotArea) + trayTileCount * Math.log(trayTileArea);
+  const trayTileArea = getUsefulArea(trayLayout);
+  const maxArea = MAX_AREA_RATIO * Math.min(slotArea, trayTileArea);
+  return slotCount * Math.log(Math.min(slotArea, maxArea)) + trayTileCount * Math.log(Math.min(trayTileArea, maxArea));
 }
 
 function listFittingLayouts(constraints: GridConstraints, trayConstraints: GridConstraints): OrderLayout[] {

@@ -57,3 +57,10 @@ test("the slots give up their captions where less than two rows would be in view
     trayLayout: { captionHeight: 53 },
   });
 });
+
+test("four pictures form two columns in both the slots and the tray of a tablet", () => {
+  expect(computeOrderLayout({ ...PHONE_CONSTRAINTS, tileCount: 4, width: 788, height: 835 }, 4)).toMatchObject({
+    slotLayout: { columnCount: 2 },
+    trayLayout: { columnCount: 2 },
+  });
+});
