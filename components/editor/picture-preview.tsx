@@ -10,9 +10,10 @@ import { useDraft, useDraftItem, useDraftPicture } from "@/store/draft";
 import { ReplaceMissingButton } from "./replace-missing-button";
 
 /** The share of the window's height that the picture may take. */
-const HEIGHT_FRACTIONS = { phone: 0.26, tablet: 0.34, sideColumn: 0.55 };
+const HEIGHT_FRACTIONS = { phone: 0.26, tablet: 0.34, sideColumn: 0.52 };
 /** Leaves room for the number on a panorama. */
 const MIN_IMAGE_SIDE = 48;
+const PLACEHOLDER_SIZE = { width: 200, height: 140 };
 
 export function PicturePreview({ itemId }: { itemId: string }): ReactNode {
   const picture = useDraftPicture(itemId);
@@ -25,7 +26,10 @@ export function PicturePreview({ itemId }: { itemId: string }): ReactNode {
   const { hasSideColumn, isTablet } = useWindowClass();
   const deviceClass = isTablet ? "tablet" : "phone";
   const maxHeight = useWindowDimensions().height * HEIGHT_FRACTIONS[hasSideColumn ? "sideColumn" : deviceClass];
-  const { width, height } = fitSize({ width: imageWidth, height: imageHeight }, { width: maxWidth, height: maxHeight });
+  const isImageMissing = missingImageUri === picture.imageUri;
+  const { width, height } = isImageMissing
+    ? PLACEHOLDER_SIZE
+    : fitSize({ width: imageWidth, height: imageHeight }, { width: maxWidth, height: maxHeight });
 
   return (
     <View className="gap-2" onLayout={onLayout}>
@@ -41,7 +45,7 @@ export function PicturePreview({ itemId }: { itemId: string }): ReactNode {
       >
         <NumberBadge number={number} />
       </StoryImage>
-      {missingImageUri === picture.imageUri && <ReplaceMissingButton itemId={itemId} />}
+      {isImageMissing && <ReplaceMissingButton itemId={itemId} />}
     </View>
   );
 }

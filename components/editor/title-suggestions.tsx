@@ -2,9 +2,12 @@ import dayjs from "dayjs";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/ui/button";
+import { useWindowClass } from "@/hooks/use-window-class";
 
 export function TitleSuggestions({ onChoose }: { onChoose: (title: string) => void }): ReactNode {
-  const [today] = useState(() => dayjs().format("dddd D MMMM"));
+  const [currentDate] = useState(() => dayjs());
+  const { isNarrow } = useWindowClass();
+  const today = currentDate.format(isNarrow ? "D MMMM" : "dddd D MMMM");
 
   return (
     <View className="flex-row flex-wrap gap-2 pt-1">
