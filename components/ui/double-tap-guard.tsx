@@ -27,7 +27,7 @@ export function DoubleTapGuard({
   }, [actionId]);
 
   return (
-    <View className={className} pointerEvents={actionId === enabledActionId ? "auto" : "none"}>
+    <View collapsable={false} className={className} pointerEvents={actionId === enabledActionId ? "auto" : "none"}>
       {children}
     </View>
   );
