@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { CodeEntryScreen } from "@/components/lock/code-entry-screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
-import { useCodeSetup } from "@/hooks/use-code-setup";
+import { useCodeSetup } from "@/hooks/settings/use-code-setup";
 
 export default function CodeRoute(): ReactNode {
   const { isConfirming, errorMessage, submitCode } = useCodeSetup(router.back);

@@ -3,7 +3,7 @@ import { SettingsPage } from "@/components/settings/settings-page";
 import { VoiceList } from "@/components/settings/voice-list";
 import { VoiceNotice } from "@/components/settings/voice-notice";
 import { Spinner } from "@/components/ui/spinner";
-import { useVoices } from "@/hooks/use-voices";
+import { useVoices } from "@/hooks/settings/use-voices";
 
 export default function VoiceRoute(): ReactNode {
   const voices = useVoices();

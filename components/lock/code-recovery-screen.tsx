@@ -2,7 +2,7 @@ import { type ReactNode, useState } from "react";
 import { AppText } from "@/components/ui/app-text";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { RECOVERY_CHALLENGE, RECOVERY_CODE } from "@/domain/supporter-lock";
-import { useSettingsUpdate } from "@/hooks/use-settings-update";
+import { useSettingsUpdate } from "@/hooks/settings/use-settings-update";
 import { useToast } from "@/store/toast";
 import { CodeEntryScreen } from "./code-entry-screen";
 

@@ -3,7 +3,7 @@ import { useWindowDimensions, View } from "react-native";
 import { AppText } from "@/components/ui/app-text";
 import { BasePressable } from "@/components/ui/base-pressable";
 import { Icon } from "@/components/ui/icon";
-import type { PrintLayout } from "@/domain/print-document";
+import type { PrintLayout } from "@/domain/print/print-document";
 import type { StoryItem } from "@/domain/story";
 import { useWindowClass } from "@/hooks/use-window-class";
 import { mergeClassNames } from "@/utils/merge-class-names";

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { Text, View } from "react-native";
 import { StoryImage } from "@/components/story/story-image";
 import { BOLD_FONT_FAMILY } from "@/components/ui/fonts";
-import type { PrintLayout } from "@/domain/print-document";
+import type { PrintLayout } from "@/domain/print/print-document";
 import type { StoryItem } from "@/domain/story";
 import { mergeClassNames } from "@/utils/merge-class-names";
 

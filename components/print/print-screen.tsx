@@ -7,7 +7,7 @@ import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { ScreenScrollView } from "@/components/ui/screen-scroll-view";
 import { ScreenTitle } from "@/components/ui/screen-title";
-import type { PrintLayout } from "@/domain/print-document";
+import type { PrintLayout } from "@/domain/print/print-document";
 import type { Story } from "@/domain/story";
 import { useWindowClass } from "@/hooks/use-window-class";
 import { LayoutOption } from "./layout-option";

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from "react";
 import { useDialogs } from "@/components/ui/use-dialogs";
-import type { PrintLayout } from "@/domain/print-document";
+import type { PrintLayout } from "@/domain/print/print-document";
 import type { Story } from "@/domain/story";
 import { useErrorToast } from "@/hooks/use-error-toast";
 import { preparePrintJob } from "@/services/story-printer";

@@ -5,8 +5,8 @@ import { Button } from "@/components/ui/button";
 import { Icon } from "@/components/ui/icon";
 import { TEXT_PALETTE } from "@/domain/palettes";
 import { getReadableTextColorName } from "@/domain/setting-changes";
+import { useSettingsUpdate } from "@/hooks/settings/use-settings-update";
 import { useAnnouncement } from "@/hooks/use-announcement";
-import { useSettingsUpdate } from "@/hooks/use-settings-update";
 import { useSetting } from "@/store/settings";
 
 const WARNING = "The text is hard to read";

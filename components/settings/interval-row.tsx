@@ -4,7 +4,7 @@ import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { ButtonRow } from "@/components/ui/button-row";
 import { MAX_AUTO_PAGE_SECONDS, MIN_AUTO_PAGE_SECONDS } from "@/domain/settings";
-import { useSettingsUpdate } from "@/hooks/use-settings-update";
+import { useSettingsUpdate } from "@/hooks/settings/use-settings-update";
 import { useSetting } from "@/store/settings";
 import { formatCount } from "@/utils/format-count";
 

@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { AppText, MAX_FONT_SIZE_MULTIPLIER, useTextStyle } from "@/components/ui/app-text";
 import type { Palette } from "@/domain/palettes";
+import { useSettingsUpdate } from "@/hooks/settings/use-settings-update";
 import { useMeasuredSize } from "@/hooks/use-measured-size";
-import { useSettingsUpdate } from "@/hooks/use-settings-update";
 import { useSetting } from "@/store/settings";
 import { ColorSwatch } from "./color-swatch";
 

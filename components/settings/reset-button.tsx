@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { Button } from "@/components/ui/button";
 import { useDialogs } from "@/components/ui/use-dialogs";
 import { getResetChanges } from "@/domain/setting-changes";
-import { useSettingsUpdate } from "@/hooks/use-settings-update";
+import { useSettingsUpdate } from "@/hooks/settings/use-settings-update";
 import { useSetting } from "@/store/settings";
 
 export function ResetButton(): ReactNode {

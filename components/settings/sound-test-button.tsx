@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { Button } from "@/components/ui/button";
-import { useSpeechSample } from "@/hooks/use-speech-sample";
+import { useSpeechSample } from "@/hooks/settings/use-speech-sample";
 
 export function SoundTestButton(): ReactNode {
   const { isPlaying, playSample, stopSample } = useSpeechSample();

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { Card } from "@/components/ui/card";
 import { Section } from "@/components/ui/section";
 import { SwitchRow } from "@/components/ui/switch-row";
-import { useSettingsUpdate } from "@/hooks/use-settings-update";
+import { useSettingsUpdate } from "@/hooks/settings/use-settings-update";
 import { useSetting } from "@/store/settings";
 import { IntervalRow } from "./interval-row";
 import { RowDivider } from "./row-divider";

@@ -1,7 +1,7 @@
 import { Fragment, type ReactNode } from "react";
 import { Card } from "@/components/ui/card";
 import { settingsSchema } from "@/domain/settings";
-import { useSettingsUpdate } from "@/hooks/use-settings-update";
+import { useSettingsUpdate } from "@/hooks/settings/use-settings-update";
 import { FILTER_DURATIONS_MS } from "@/services/tap-filter";
 import { useSetting } from "@/store/settings";
 import { TAP_FILTER_LABELS } from "./option-labels";

@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from "react";
 import { Card } from "@/components/ui/card";
 import { Section } from "@/components/ui/section";
-import { useSettingsUpdate } from "@/hooks/use-settings-update";
-import { useSpeechSample } from "@/hooks/use-speech-sample";
+import { useSettingsUpdate } from "@/hooks/settings/use-settings-update";
+import { useSpeechSample } from "@/hooks/settings/use-speech-sample";
 import type { VoiceGroup, VoiceOption } from "@/services/voice-groups";
 import { DEFAULT_VOICE_LABEL } from "./option-labels";
 import { RadioRow } from "./radio-row";

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { Notice } from "@/components/ui/notice";
-import type { Voices } from "@/hooks/use-voices";
+import type { Voices } from "@/hooks/settings/use-voices";
 
 /** Explains a phone without voices, or a chosen voice that has been removed. */
 export function VoiceNotice({ voices }: { voices: Voices }): ReactNode {

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
-import { useAutoPaging } from "@/hooks/use-auto-paging";
+import { useAutoPaging } from "@/hooks/viewer/use-auto-paging";
 
 interface AutoPagingAreaProps {
   index: number;

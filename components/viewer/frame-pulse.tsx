@@ -7,7 +7,7 @@ import Animated, {
   withSequence,
   withTiming,
 } from "react-native-reanimated";
-import type { PlaybackFailure } from "@/hooks/use-story-viewer";
+import type { PlaybackFailure } from "@/hooks/viewer/use-story-viewer";
 import { useSetting } from "@/store/settings";
 
 const OUTLINE_WIDTH = 8;

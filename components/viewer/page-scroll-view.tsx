@@ -2,7 +2,7 @@ import { type ReactNode, useRef, useState } from "react";
 import { type NativeScrollEvent, type NativeSyntheticEvent, ScrollView, View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import { Button } from "@/components/ui/button";
-import { SCROLL_BUTTON_AREA_HEIGHT } from "@/domain/page-layout";
+import { SCROLL_BUTTON_AREA_HEIGHT } from "@/domain/viewer/page-layout";
 import { mergeClassNames } from "@/utils/merge-class-names";
 
 const END_TOLERANCE_DP = 4;

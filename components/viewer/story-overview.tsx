@@ -3,7 +3,7 @@ import { type ScrollView, View } from "react-native";
 import { ScreenScrollView } from "@/components/ui/screen-scroll-view";
 import type { StoryItem } from "@/domain/story";
 import { useMeasuredSize } from "@/hooks/use-measured-size";
-import type { PlaybackFailure } from "@/hooks/use-story-viewer";
+import type { PlaybackFailure } from "@/hooks/viewer/use-story-viewer";
 import { OverviewRow } from "./overview-row";
 
 const SIDE_MARGIN = 16;

@@ -3,8 +3,8 @@ import { View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import type { StoryItem } from "@/domain/story";
 import { useMeasuredSize } from "@/hooks/use-measured-size";
-import type { PlaybackFailure } from "@/hooks/use-story-viewer";
-import { useSwipePaging } from "@/hooks/use-swipe-paging";
+import type { PlaybackFailure } from "@/hooks/viewer/use-story-viewer";
+import { useSwipePaging } from "@/hooks/viewer/use-swipe-paging";
 import { PageSlot } from "./page-slot";
 import { StoryPage } from "./story-page";
 

@@ -3,7 +3,7 @@ import { useEditorEntry } from "@/components/story/use-editor-entry";
 import { Screen } from "@/components/ui/screen";
 import type { Story } from "@/domain/story";
 import { useAnnouncement } from "@/hooks/use-announcement";
-import { useStoryViewer } from "@/hooks/use-story-viewer";
+import { useStoryViewer } from "@/hooks/viewer/use-story-viewer";
 import { useSetting } from "@/store/settings";
 import { AutoPagingArea } from "./auto-paging-area";
 import { PagingControls } from "./paging-controls";

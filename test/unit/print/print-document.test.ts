@@ -1,4 +1,4 @@
-import { renderPrintDocument } from "@/domain/print-document";
+import { renderPrintDocument } from "@/domain/print/print-document";
 import { SYMBOL_SETS } from "@/domain/symbol-sets";
 import { buildStory } from "@/test/support/stories";
 

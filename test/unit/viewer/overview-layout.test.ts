@@ -1,4 +1,4 @@
-import { getOverviewRowLayout } from "@/domain/overview-layout";
+import { getOverviewRowLayout } from "@/domain/viewer/overview-layout";
 import { buildItem } from "@/test/support/stories";
 
 test.each([

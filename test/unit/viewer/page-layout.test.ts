@@ -1,4 +1,4 @@
-import { getPageLayout, PICTURE_GAP, SCROLL_BUTTON_AREA_HEIGHT } from "@/domain/page-layout";
+import { getPageLayout, PICTURE_GAP, SCROLL_BUTTON_AREA_HEIGHT } from "@/domain/viewer/page-layout";
 
 test("gives the picture the height that a short caption leaves, without scrolling", () => {
   const layout = getPageLayout({ pageHeight: 500, captionHeight: 84, lineHeight: 42 });

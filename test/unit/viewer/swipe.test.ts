@@ -1,4 +1,4 @@
-import { dampOverscroll, getSwipeTargetIndex } from "@/domain/swipe";
+import { dampOverscroll, getSwipeTargetIndex } from "@/domain/viewer/swipe";
 
 test.each([
   ["a slow drag to the left shows the next page", 1, -80, 0, 2],

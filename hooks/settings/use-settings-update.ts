@@ -1,6 +1,6 @@
 import type { Settings } from "@/domain/settings";
+import { useErrorToast } from "@/hooks/use-error-toast";
 import { useServices } from "@/store/services";
-import { useErrorToast } from "./use-error-toast";
 
 /**
  * Returns the function that applies `changes` at once and reports a failed write in a toast. It returns no promise,

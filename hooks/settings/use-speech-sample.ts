@@ -1,4 +1,4 @@
-import { useIsPlaying, usePlayback } from "./use-playback";
+import { useIsPlaying, usePlayback } from "@/hooks/use-playback";
 
 const SAMPLE_TEXT = "Hello. This is how your stories will sound.";
 

@@ -1,8 +1,8 @@
 import escapeHtml from "escape-html";
-import { splitAtTargetWord } from "./caption";
+import { splitAtTargetWord } from "@/domain/caption";
+import type { Picture, StoryItem } from "@/domain/story";
+import { SYMBOL_SETS } from "@/domain/symbol-sets";
 import { PRINT_STYLE_SHEET } from "./print-style-sheet";
-import type { Picture, StoryItem } from "./story";
-import { SYMBOL_SETS } from "./symbol-sets";
 
 const COLUMN_COUNT = 2;
 /** One longer caption reduces the font size of all captions, so that the cards keep one size. */

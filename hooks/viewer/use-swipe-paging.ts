@@ -2,7 +2,7 @@ import { useEffect, useState } from "react";
 import { Gesture, type PanGesture } from "react-native-gesture-handler";
 import { type SharedValue, useSharedValue, withTiming } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
-import { dampOverscroll, getSwipeTargetIndex, type Swipe } from "@/domain/swipe";
+import { dampOverscroll, getSwipeTargetIndex, type Swipe } from "@/domain/viewer/swipe";
 
 function easeOutCubic(progress: number): number {
   "worklet";

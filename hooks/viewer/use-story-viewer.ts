@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from "react";
 import { hasSound, type Story } from "@/domain/story";
+import { usePlayback } from "@/hooks/use-playback";
 import { useSetting } from "@/store/settings";
-import { usePlayback } from "./use-playback";
 
 /** The latest request that produced no sound. Each failure is a new object, so each one pulses the frame. */
 export interface PlaybackFailure {

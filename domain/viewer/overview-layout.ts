@@ -1,5 +1,5 @@
-import { fitSize, type ImageSize } from "./image";
-import type { ItemContent } from "./story";
+import { fitSize, type ImageSize } from "@/domain/image";
+import type { ItemContent } from "@/domain/story";
 
 const PICTURE_WIDTH_RATIO = 0.52;
 /** Keeps about three rows on screen in landscape. */

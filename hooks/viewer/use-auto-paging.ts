@@ -1,8 +1,8 @@
 import { useIsFocused } from "expo-router";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
+import { useIsPlaying } from "@/hooks/use-playback";
 import { usePlatform } from "@/store/services";
 import { useSetting } from "@/store/settings";
-import { useIsPlaying } from "./use-playback";
 
 /** The page never turns at the very moment a sound ends or a finger lifts. */
 const MIN_DELAY_MS = 400;
