@@ -20,7 +20,7 @@ export interface EmbeddedMedia {
 }
 
 /** "remote" media has only a URL, which is never requested. */
-export type MediaLocation = EmbeddedMedia | { status: "remote" | "absent" };
+type MediaLocation = EmbeddedMedia | { status: "remote" | "absent" };
 export type LocateMedia = (kind: MediaKind, mediaId: string) => Promise<MediaLocation>;
 
 function decodeBase64(base64: string): Uint8Array {
