@@ -5,7 +5,7 @@ import { useSupporterConfirmation } from "@/components/story/use-supporter-confi
 import { Button } from "@/components/ui/button";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
-import { useHistory } from "@/hooks/use-history";
+import { useHistory } from "@/hooks/games/use-history";
 
 export default function HistoryRoute(): ReactNode {
   const { groups, isLoading, isUnreadable, clearHistory } = useHistory();

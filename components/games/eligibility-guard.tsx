@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import type { EligibilityRule } from "@/domain/games/activity";
 import type { Story } from "@/domain/story";
-import { useEligibility } from "@/hooks/use-eligibility";
+import { useEligibility } from "@/hooks/games/use-eligibility";
 import { ActivityLoadingScreen } from "./activity-loading-screen";
 import { IneligibleStoryScreen } from "./ineligible-story-screen";
 

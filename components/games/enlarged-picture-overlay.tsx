@@ -11,7 +11,7 @@ import type { ItemContent } from "@/domain/story";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useHardwareBack } from "@/hooks/use-hardware-back";
 import { useMeasuredSize } from "@/hooks/use-measured-size";
-import { useShowsGameCaptions } from "@/hooks/use-shows-game-captions";
+import { useShowsGameCaptions } from "@/hooks/games/use-shows-game-captions";
 import { SCREEN_MARGIN } from "./tile-scroll-view";
 
 /** The share of the height that a picture above a caption may take. */

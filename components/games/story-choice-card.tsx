@@ -6,7 +6,7 @@ import { BasePressable } from "@/components/ui/base-pressable";
 import { Icon } from "@/components/ui/icon";
 import type { EligibilityRule } from "@/domain/games/activity";
 import type { Story } from "@/domain/story";
-import { useEligibility } from "@/hooks/use-eligibility";
+import { useEligibility } from "@/hooks/games/use-eligibility";
 import { useWindowClass } from "@/hooks/use-window-class";
 import { formatCount } from "@/utils/format-count";
 import { mergeClassNames } from "@/utils/merge-class-names";

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { Button } from "@/components/ui/button";
 import type { ItemContent } from "@/domain/story";
-import { useShowsGameCaptions } from "@/hooks/use-shows-game-captions";
+import { useShowsGameCaptions } from "@/hooks/games/use-shows-game-captions";
 import { ActivityScreen } from "./activity-screen";
 import { StorySequenceGrid } from "./story-sequence-grid";
 

@@ -8,7 +8,7 @@ import { getCurrentQuestion } from "@/domain/practice/exercise";
 import { hasNextHint, type ListenExercise } from "@/domain/practice/listen-exercise";
 import type { Story } from "@/domain/story";
 import { useAnnouncement } from "@/hooks/use-announcement";
-import { useListenExercise } from "@/hooks/use-listen-exercise";
+import { useListenExercise } from "@/hooks/practice/use-listen-exercise";
 import { useIsPlaying } from "@/hooks/use-playback";
 import { formatCount } from "@/utils/format-count";
 import { ListenCaption } from "./listen-caption";

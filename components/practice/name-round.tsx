@@ -7,7 +7,7 @@ import { Button } from "@/components/ui/button";
 import { getCurrentQuestion } from "@/domain/practice/exercise";
 import { getCurrentHint, getNextHint } from "@/domain/practice/speaking-exercise";
 import type { Story } from "@/domain/story";
-import { useNameExercise } from "@/hooks/use-name-exercise";
+import { useNameExercise } from "@/hooks/practice/use-name-exercise";
 import { GapSentence } from "./gap-sentence";
 import { PictureWithCue } from "./picture-with-cue";
 import { RevealedCaption } from "./revealed-caption";

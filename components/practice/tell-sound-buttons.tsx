@@ -4,9 +4,9 @@ import { ButtonRow } from "@/components/ui/button-row";
 import { getCurrentQuestion } from "@/domain/practice/exercise";
 import { getNextHint } from "@/domain/practice/speaking-exercise";
 import { hasSound } from "@/domain/story";
-import type { AttemptRecording } from "@/hooks/use-attempt-recording";
+import type { AttemptRecording } from "@/hooks/practice/use-attempt-recording";
 import { useIsPlaying, usePlayback } from "@/hooks/use-playback";
-import type { TellExerciseControls } from "@/hooks/use-tell-exercise";
+import type { TellExerciseControls } from "@/hooks/practice/use-tell-exercise";
 import { MicrophoneDeniedButton } from "./microphone-denied-button";
 
 const BUTTON_PROPS = { size: "stacked", className: "flex-1", filtersRepeatedTaps: true } as const;

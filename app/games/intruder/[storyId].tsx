@@ -4,7 +4,7 @@ import { ActivityStoryLoader } from "@/components/games/activity-story-loader";
 import { GameSession } from "@/components/games/game-session";
 import { IntruderGame } from "@/components/games/intruder/intruder-game";
 import { gameOptionsSchema } from "@/domain/games/game-options";
-import { useIntruderEligibilityRule } from "@/hooks/use-intruders";
+import { useIntruderEligibilityRule } from "@/hooks/games/use-intruders";
 
 export default function IntruderGameRoute(): ReactNode {
   const params = useLocalSearchParams<{ storyId: string }>();

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { StoryChoiceScreen } from "@/components/games/story-choice-screen";
 import { OptionCard } from "@/components/practice/option-card";
 import { getListenIneligibilityReason } from "@/domain/practice/eligibility";
-import { useExerciseOption } from "@/hooks/use-exercise-option";
+import { useExerciseOption } from "@/hooks/practice/use-exercise-option";
 
 const CHOICE_COUNT_OPTIONS = [
   { value: 2, label: "2", description: "Choose from 2 pictures. Easier." },

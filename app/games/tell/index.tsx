@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { StoryChoiceScreen } from "@/components/games/story-choice-screen";
 import { OptionCard } from "@/components/practice/option-card";
 import { TELL_ELIGIBILITY_RULES } from "@/domain/practice/eligibility";
-import { useExerciseOption } from "@/hooks/use-exercise-option";
+import { useExerciseOption } from "@/hooks/practice/use-exercise-option";
 
 const LEVEL_OPTIONS = [
   { value: "sentence", label: "Repeat", description: "Listen and repeat." },

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { PictureGrid } from "@/components/games/picture-grid";
 import { getIntruderAnnouncement } from "@/domain/games/intruder-text";
 import { useAnnouncement } from "@/hooks/use-announcement";
-import type { IntruderStore } from "@/hooks/use-intruder-store";
+import type { IntruderStore } from "@/hooks/games/use-intruder-store";
 import { useObservableSelector } from "@/store/use-observable";
 import { IntruderTile } from "./intruder-tile";
 

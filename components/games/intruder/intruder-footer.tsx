@@ -4,7 +4,7 @@ import { useEnlargedPicture } from "@/components/games/use-enlarged-picture";
 import { Button } from "@/components/ui/button";
 import { DoubleTapGuard } from "@/components/ui/double-tap-guard";
 import { hasMarkedTile } from "@/domain/games/intruder-round";
-import type { IntruderStore } from "@/hooks/use-intruder-store";
+import type { IntruderStore } from "@/hooks/games/use-intruder-store";
 import { useObservableSelector } from "@/store/use-observable";
 
 export function IntruderFooter({ store }: { store: IntruderStore }): ReactNode {

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { ActivityLoadingScreen } from "@/components/games/activity-loading-screen";
 import type { GameProps } from "@/components/games/game-session";
-import { useIntruders } from "@/hooks/use-intruders";
+import { useIntruders } from "@/hooks/games/use-intruders";
 import { IntruderRoundScreen } from "./intruder-round-screen";
 
 export function IntruderGame(props: GameProps): ReactNode {

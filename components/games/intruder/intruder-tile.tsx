@@ -6,7 +6,7 @@ import { useScaledTextMetrics } from "@/components/games/use-tile-metrics";
 import type { TileLayout } from "@/domain/games/grid-layout";
 import { getTileStatus, type TileStatus } from "@/domain/games/intruder-round";
 import { getPictureName } from "@/domain/games/picture-name";
-import type { IntruderStore } from "@/hooks/use-intruder-store";
+import type { IntruderStore } from "@/hooks/games/use-intruder-store";
 import { useObservableSelector } from "@/store/use-observable";
 
 const RESULT_BADGES: Partial<Record<TileStatus, TileBadgeProps>> = {

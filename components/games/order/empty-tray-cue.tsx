@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { IconChip } from "@/components/ui/icon-chip";
 import { areAllSlotsFilled } from "@/domain/games/order-round";
-import type { OrderStore } from "@/hooks/use-order-store";
+import type { OrderStore } from "@/hooks/games/use-order-store";
 import { useWindowClass } from "@/hooks/use-window-class";
 import { useObservableSelector } from "@/store/use-observable";
 

@@ -4,8 +4,8 @@ import { OUTLINE_PADDING, SCREEN_MARGIN } from "@/components/games/tile-scroll-v
 import { useTileMetrics } from "@/components/games/use-tile-metrics";
 import { computeOrderLayout } from "@/domain/games/order-layout";
 import { useMeasuredSize } from "@/hooks/use-measured-size";
-import type { OrderStore } from "@/hooks/use-order-store";
-import { useShowsGameCaptions } from "@/hooks/use-shows-game-captions";
+import type { OrderStore } from "@/hooks/games/use-order-store";
+import { useShowsGameCaptions } from "@/hooks/games/use-shows-game-captions";
 import { useObservableSelector } from "@/store/use-observable";
 import { mergeClassNames } from "@/utils/merge-class-names";
 import { OrderSlots } from "./order-slots";

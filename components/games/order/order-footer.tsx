@@ -3,7 +3,7 @@ import { HelpButtons } from "@/components/games/help-buttons";
 import { useEnlargedPicture } from "@/components/games/use-enlarged-picture";
 import { Button } from "@/components/ui/button";
 import { areAllSlotsFilled } from "@/domain/games/order-round";
-import type { OrderStore } from "@/hooks/use-order-store";
+import type { OrderStore } from "@/hooks/games/use-order-store";
 import { useObservableSelector } from "@/store/use-observable";
 
 export function OrderFooter({ store }: { store: OrderStore }): ReactNode {

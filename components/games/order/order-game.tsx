@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { ActivityScreen } from "@/components/games/activity-screen";
 import type { GameProps } from "@/components/games/game-session";
 import { SuccessScreen } from "@/components/games/success-screen";
-import { useOrderStore } from "@/hooks/use-order-store";
+import { useOrderStore } from "@/hooks/games/use-order-store";
 import { useObservableSelector } from "@/store/use-observable";
 import { OrderBoard } from "./order-board";
 import { OrderFooter } from "./order-footer";

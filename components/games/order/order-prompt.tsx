@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { AppText } from "@/components/ui/app-text";
 import { getOrderAnnouncement, getOrderPrompt } from "@/domain/games/order-text";
 import { useAnnouncement } from "@/hooks/use-announcement";
-import type { OrderStore } from "@/hooks/use-order-store";
+import type { OrderStore } from "@/hooks/games/use-order-store";
 import { useObservableSelector } from "@/store/use-observable";
 
 /** Says what to do next. It stays on one line, so that a longer prompt never moves the pictures. */

@@ -5,7 +5,7 @@ import { TileContent } from "@/components/games/tile-content";
 import { BasePressable } from "@/components/ui/base-pressable";
 import type { TileLayout } from "@/domain/games/grid-layout";
 import { getSlotLabel } from "@/domain/games/order-text";
-import type { OrderStore } from "@/hooks/use-order-store";
+import type { OrderStore } from "@/hooks/games/use-order-store";
 import { useObservableSelector } from "@/store/use-observable";
 import { EmptySlot } from "./empty-slot";
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { TileScrollView } from "@/components/games/tile-scroll-view";
 import type { GridLayout } from "@/domain/games/grid-layout";
-import type { OrderStore } from "@/hooks/use-order-store";
+import type { OrderStore } from "@/hooks/games/use-order-store";
 import { useObservableSelector } from "@/store/use-observable";
 import { OrderSlot } from "./order-slot";
 

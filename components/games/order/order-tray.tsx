@@ -7,7 +7,7 @@ import { Card } from "@/components/ui/card";
 import { GRID_GAP } from "@/domain/games/grid-layout";
 import { type OrderLayout, TRAY_PADDING } from "@/domain/games/order-layout";
 import { getPictureName } from "@/domain/games/picture-name";
-import type { OrderStore } from "@/hooks/use-order-store";
+import type { OrderStore } from "@/hooks/games/use-order-store";
 import { useObservableSelector } from "@/store/use-observable";
 import { EmptyTrayCue } from "./empty-tray-cue";
 import { OrderPrompt } from "./order-prompt";

@@ -6,7 +6,7 @@ import { SpringInView } from "@/components/games/spring-in-view";
 import type { TileLayout } from "@/domain/games/grid-layout";
 import { getItemStatus } from "@/domain/games/order-round";
 import type { ItemContent } from "@/domain/story";
-import type { OrderStore } from "@/hooks/use-order-store";
+import type { OrderStore } from "@/hooks/games/use-order-store";
 import { useObservableSelector } from "@/store/use-observable";
 
 interface TrayTileProps {

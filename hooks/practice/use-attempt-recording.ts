@@ -3,7 +3,7 @@ import { createTemporaryUri } from "@/services/temporary-files";
 import { usePlatform } from "@/store/services";
 import { getFileExtension } from "@/utils/get-file-extension";
 import { ignoreError } from "@/utils/ignore-error";
-import { useRecording } from "./use-recording";
+import { useRecording } from "@/hooks/use-recording";
 
 export interface AttemptRecording {
   /** The absolute URI of the latest attempt. */

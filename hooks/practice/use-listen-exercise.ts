@@ -9,8 +9,8 @@ import {
 import type { Story } from "@/domain/story";
 import { usePlatform } from "@/store/services";
 import { useStories } from "@/store/stories";
-import { useHistoryRecorder } from "./use-history-recorder";
-import { usePlayback } from "./use-playback";
+import { useHistoryRecorder } from "@/hooks/games/use-history-recorder";
+import { usePlayback } from "@/hooks/use-playback";
 
 interface ListenExerciseControls {
   exercise: ListenExercise;

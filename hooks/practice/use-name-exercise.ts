@@ -8,8 +8,8 @@ import {
   type SpeakingExercise,
 } from "@/domain/practice/speaking-exercise";
 import type { Story } from "@/domain/story";
-import { useHistoryRecorder } from "./use-history-recorder";
-import { usePlayback } from "./use-playback";
+import { useHistoryRecorder } from "@/hooks/games/use-history-recorder";
+import { usePlayback } from "@/hooks/use-playback";
 
 interface NameExerciseControls {
   exercise: SpeakingExercise<NameQuestion>;

@@ -3,7 +3,7 @@ import { groupHistoryEntries, type HistoryGroup } from "@/domain/history";
 import type { StoredHistory } from "@/services/history-repository";
 import { useServices } from "@/store/services";
 import { useStories } from "@/store/stories";
-import { useErrorToast } from "./use-error-toast";
+import { useErrorToast } from "@/hooks/use-error-toast";
 
 interface History {
   isLoading: boolean;

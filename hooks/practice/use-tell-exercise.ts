@@ -3,8 +3,8 @@ import { countAnswer, getCurrentQuestion } from "@/domain/practice/exercise";
 import { reduceSpeakingExercise, type SpeakingExercise } from "@/domain/practice/speaking-exercise";
 import { createTellExercise, getCurrentCue, type TellCue, type TellQuestion } from "@/domain/practice/tell-exercise";
 import type { Story } from "@/domain/story";
-import { useHistoryRecorder } from "./use-history-recorder";
-import { usePlayback } from "./use-playback";
+import { useHistoryRecorder } from "@/hooks/games/use-history-recorder";
+import { usePlayback } from "@/hooks/use-playback";
 
 export interface TellExerciseControls {
   exercise: SpeakingExercise<TellQuestion>;
