@@ -1,6 +1,6 @@
 import { fromByteArray } from "base64-js";
 import { IMAGE_EXTENSIONS } from "@/domain/image";
-import { PRINT_FONTS_ASSET_NAME } from "@/domain/print-fonts";
+import { PRINT_FONTS_ASSET_NAME } from "@/domain/print/print-fonts";
 import { type PrintFigure, type PrintLayout, renderPrintDocument } from "@/domain/print/print-document";
 import type { Story } from "@/domain/story";
 import { getFileExtension } from "@/utils/get-file-extension";

@@ -1,4 +1,4 @@
-import { PRINT_FONT_FAMILY } from "@/domain/print-fonts";
+import { PRINT_FONT_FAMILY } from "@/domain/print/print-fonts";
 
 /**
  * Sets no paper size and only relative widths, so it fits both A4 and Letter. It uses borders because printers

@@ -2,13 +2,16 @@ import { printAsync } from "expo-print";
 import type { Printer } from "@/platform/printer";
 import { hasErrorCode } from "./has-error-code";
 
-/** 14 mm in points. iOS takes the margins from this option, and Android from the document's @page rule. */
-const PAGE_MARGINS = { top: 40, right: 40, bottom: 40, left: 40 };
+/**
+ * A4 with 12 mm margins, in points. iOS lays the pages out before its dialog opens, by default on the shorter US Letter.
+ * Android uses the paper that the user chooses, and the margins of the document's @page rule.
+ */
+const IOS_PAGE_OPTIONS = { width: 595, height: 842, margins: { top: 34, right: 34, bottom: 34, left: 34 } };
 
 export const printer: Printer = {
   async printHtml(html) {
     try {
-      await printAsync({ html, margins: PAGE_MARGINS });
+      await printAsync({ html, ...IOS_PAGE_OPTIONS });
     } catch (error) {
       // iOS rejects when the user closes the print dialog.
       if (!hasErrorCode(error, "ERR_PRINT_INCOMPLETE")) {

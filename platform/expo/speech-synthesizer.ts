@@ -2,6 +2,7 @@ import { getAvailableVoicesAsync, speak, stop } from "expo-speech";
 import type { SoundEvent, SoundListener } from "@/platform/sound-event";
 import type { SpeechSynthesizer, Utterance, Voice } from "@/platform/speech-synthesizer";
 import { ignoreError } from "@/utils/ignore-error";
+import { appLifecycle } from "./app-lifecycle";
 import { waitWithTimeout } from "./wait-with-timeout";
 
 const VOICE_LIST_TIMEOUT_MS = 5000;
@@ -13,16 +14,22 @@ interface SpeechRequest extends Utterance {
 }
 
 let activeRequest: SpeechRequest | null = null;
-let hasEngineStarted = false;
+/** A phone can have 400 voices, and listing them again would delay each utterance. */
+let cachedVoices: Voice[] | null = null;
+
+// The user installs and removes voices outside the app.
+appLifecycle.addListener(() => {
+  cachedVoices = null;
+});
 
 /** On Android it resolves only after the engine has started, or has failed to. */
 async function queryVoices(): Promise<Voice[]> {
   // Some Android engines speak but cannot list their voices.
   const voices = await getAvailableVoicesAsync().catch(() => []);
-  hasEngineStarted = true;
-  return voices
+  cachedVoices = voices
     .filter(({ identifier }) => !EXCLUDED_VOICE_ID.test(identifier))
     .map(({ identifier, name, language }) => ({ id: identifier, name, language }));
+  return cachedVoices;
 }
 
 /** Drops the events of an earlier request: iOS can report a stopped utterance as done. */
@@ -34,7 +41,7 @@ function reportEvent(request: SpeechRequest, event: SoundEvent): void {
 
 async function speakRequest(request: SpeechRequest): Promise<void> {
   // Android cannot stop an utterance that waits for the engine, and iOS emits no event for an unknown voice.
-  const voices = hasEngineStarted && request.voiceId === null ? [] : await queryVoices();
+  const voices = cachedVoices ?? (await queryVoices());
   if (request !== activeRequest) {
     return;
   }

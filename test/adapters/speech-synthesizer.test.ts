@@ -53,6 +53,23 @@ test("uses the default voice when the chosen one is not installed", async () => 
   expect((await speakCaption("voice-of-another-phone")).options.voice).toBeUndefined();
 });
 
+test("lists the voices once for several utterances", async () => {
+  await speakCaption(OFFLINE_VOICE_ID);
+  await speakCaption(OFFLINE_VOICE_ID);
+
+  expect(expoSpeech.getAvailableVoicesAsync).toHaveBeenCalledTimes(1);
+});
+
+test("uses the default voice when the chosen one was removed while the app was in the background", async () => {
+  await speakCaption(OFFLINE_VOICE_ID);
+  const [, emitChange] = require("react-native").AppState.addEventListener.mock.lastCall;
+
+  expoSpeech.getAvailableVoicesAsync.mockResolvedValue([]);
+  emitChange("active");
+
+  expect((await speakCaption(OFFLINE_VOICE_ID)).options.voice).toBeUndefined();
+});
+
 test("speaks when the engine cannot list its voices", async () => {
   expoSpeech.getAvailableVoicesAsync.mockRejectedValue(new Error("Unable to get voices"));
 

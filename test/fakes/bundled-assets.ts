@@ -1,4 +1,4 @@
-import { PRINT_FONTS_ASSET_NAME } from "@/domain/print-fonts";
+import { PRINT_FONTS_ASSET_NAME } from "@/domain/print/print-fonts";
 import { createStoryAssets } from "./story-assets";
 import { SYMBOL_ASSETS } from "./symbol-assets";
 
