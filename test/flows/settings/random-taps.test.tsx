@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, isHiddenFromAccessibility, screen } from "@testing-library/react-native";
 import isDeepEqual from "fast-deep-equal";
 import { listMediaUris } from "@/domain/story";
 import { advanceTime, pressButtons, renderApp } from "@/test/support/render-app";
@@ -11,6 +11,7 @@ const TAP_COUNT_PER_LAUNCH = 50;
 const STARTING_BUTTON_NAMES = [[], ["Settings"], ["More: Walk", "Edit"], ["More: Walk", "Delete"]];
 /** Long enough for a sheet to close. */
 const TAP_INTERVAL_MS = 250;
+const CONTROL_ROLES = /^(button|checkbox|radio|switch|tab)$/;
 const TEST_TIMEOUT_MS = 600_000;
 
 /** A Park–Miller generator with the signature of Math.random. */
@@ -31,9 +32,20 @@ function readSavedState({ keyValueStore, fileStore }, story) {
   };
 }
 
+/** Checks the visibility of the drawn controls only, because checking all of them takes a fifth of the test's time. */
+function drawVisibleControl(random) {
+  const controls = screen.getAllByRole(CONTROL_ROLES, { disabled: false, includeHiddenElements: true });
+  while (controls.length > 0) {
+    const [control] = controls.splice(Math.floor(random() * controls.length), 1);
+    if (!isHiddenFromAccessibility(control)) {
+      return control;
+    }
+  }
+  throw new Error("The screen has no visible, enabled control");
+}
+
 async function tapRandomControl(random) {
-  const controls = screen.getAllByRole(/^(button|checkbox|radio|switch|tab)$/, { disabled: false });
-  fireEvent.press(controls[Math.floor(random() * controls.length)]);
+  fireEvent.press(drawVisibleControl(random));
   await advanceTime(TAP_INTERVAL_MS);
 }
 
@@ -51,6 +63,8 @@ async function runRandomTaps(settings) {
   const isUnchanged = () => isDeepEqual(readSavedState(platform, story), initialState);
 
   for (let launchIndex = 0; launchIndex < LAUNCH_COUNT && isUnchanged(); launchIndex += 1) {
+    // The preset's mock components record every call, which retains each unmounted screen.
+    jest.clearAllMocks();
     await restartApp();
     await pressButtons(user, ...STARTING_BUTTON_NAMES[launchIndex % STARTING_BUTTON_NAMES.length]);
     await advanceTime(TAP_INTERVAL_MS);
