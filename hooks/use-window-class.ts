@@ -5,14 +5,14 @@ interface WindowClass {
   isNarrow: boolean;
   /** A phone in landscape. Screen then puts its header and footer in a column beside the content. */
   hasSideColumn: boolean;
+  /** Either of the above. Gaps and controls are smaller. */
+  isCompact: boolean;
   isTablet: boolean;
 }
 
 export function useWindowClass(): WindowClass {
   const { width, height } = useWindowDimensions();
-  return {
-    isNarrow: width < 360,
-    hasSideColumn: width >= 560 && height < 500,
-    isTablet: Math.min(width, height) >= 600,
-  };
+  const isNarrow = width < 360;
+  const hasSideColumn = width >= 560 && height < 500;
+  return { isNarrow, hasSideColumn, isCompact: isNarrow || hasSideColumn, isTablet: Math.min(width, height) >= 600 };
 }

@@ -3,12 +3,12 @@ import type { ReactNode } from "react";
 import { CreditsSection } from "@/components/settings/credits-section";
 import { InfoRow } from "@/components/settings/info-row";
 import { PrivacySection } from "@/components/settings/privacy-section";
-import { SettingsPage } from "@/components/settings/settings-page";
 import { Card } from "@/components/ui/card";
+import { TitledScreen } from "@/components/ui/titled-screen";
 
 export default function AboutRoute(): ReactNode {
   return (
-    <SettingsPage title="About" subtitle={`Version ${Constants.expoConfig?.version}`}>
+    <TitledScreen title="About" subtitle={`Version ${Constants.expoConfig?.version}`}>
       <Card>
         <InfoRow
           icon="story"
@@ -21,6 +21,6 @@ export default function AboutRoute(): ReactNode {
       </Card>
       <PrivacySection />
       <CreditsSection />
-    </SettingsPage>
+    </TitledScreen>
   );
 }

@@ -1,15 +1,15 @@
 import type { ReactNode } from "react";
 import { LockActions } from "@/components/lock/lock-actions";
 import { LockScope } from "@/components/lock/lock-scope";
-import { SettingsPage } from "@/components/settings/settings-page";
 import { Notice } from "@/components/ui/notice";
+import { TitledScreen } from "@/components/ui/titled-screen";
 import { useSetting } from "@/store/settings";
 
 export default function LockRoute(): ReactNode {
   const isLocked = useSetting("supporterCode") !== null;
 
   return (
-    <SettingsPage title="Supporter lock" footer={<LockActions isLocked={isLocked} />}>
+    <TitledScreen title="Supporter lock" footer={<LockActions isLocked={isLocked} />}>
       {isLocked ? (
         <Notice
           icon="lock"
@@ -26,6 +26,6 @@ export default function LockRoute(): ReactNode {
         />
       )}
       <LockScope />
-    </SettingsPage>
+    </TitledScreen>
   );
 }

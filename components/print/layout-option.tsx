@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { AppText } from "@/components/ui/app-text";
 import { BasePressable } from "@/components/ui/base-pressable";
-import { Icon } from "@/components/ui/icon";
+import { RadioMark } from "@/components/ui/radio-mark";
 import type { PrintLayout } from "@/domain/print/print-document";
 import type { StoryItem } from "@/domain/story";
 import { useWindowClass } from "@/hooks/use-window-class";
@@ -45,14 +45,7 @@ export function LayoutOption(props: LayoutOptionProps): ReactNode {
     >
       <PagePreview layout={layout} items={items} width={previewWidth} />
       <View className="flex-1 gap-1">
-        <View
-          className={mergeClassNames(
-            "size-8 items-center justify-center rounded-full",
-            isSelected ? "bg-primary" : "border-2 border-outline",
-          )}
-        >
-          {isSelected && <Icon name="check" color="on-accent" size={20} />}
-        </View>
+        <RadioMark isSelected={isSelected} />
         <AppText variant={isNarrow ? "label" : "subheading"}>{label}</AppText>
         <AppText variant="detail" color="muted">
           {description}

@@ -3,13 +3,9 @@ import { View } from "react-native";
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { ProgressCard } from "@/components/ui/progress-card";
-import { Screen } from "@/components/ui/screen";
-import { ScreenHeader } from "@/components/ui/screen-header";
-import { ScreenScrollView } from "@/components/ui/screen-scroll-view";
-import { ScreenTitle } from "@/components/ui/screen-title";
+import { TitledScreen } from "@/components/ui/titled-screen";
 import type { PrintLayout } from "@/domain/print/print-document";
 import type { Story } from "@/domain/story";
-import { useWindowClass } from "@/hooks/use-window-class";
 import { LayoutOption } from "./layout-option";
 import { useStoryPrinting } from "./use-story-printing";
 
@@ -21,17 +17,11 @@ const LAYOUT_OPTIONS = [
 export function PrintScreen({ story }: { story: Story }): ReactNode {
   const [selectedLayout, setSelectedLayout] = useState<PrintLayout>("sheet");
   const { completedCount, printStory } = useStoryPrinting(story);
-  const { hasSideColumn } = useWindowClass();
-  const title = <ScreenTitle title="Print" subtitle={story.title} />;
 
   return (
-    <Screen
-      header={
-        <>
-          <ScreenHeader />
-          {hasSideColumn && <View className="px-4">{title}</View>}
-        </>
-      }
+    <TitledScreen
+      title="Print"
+      subtitle={story.title}
       footer={
         completedCount === null ? (
           <Button label="Print" icon="print" variant="primary" size="main" onPress={() => printStory(selectedLayout)} />
@@ -45,24 +35,21 @@ export function PrintScreen({ story }: { story: Story }): ReactNode {
         )
       }
     >
-      <ScreenScrollView>
-        {!hasSideColumn && title}
-        <View role="radiogroup" aria-label="Layout" className="gap-3">
-          {LAYOUT_OPTIONS.map((option) => (
-            <LayoutOption
-              key={option.layout}
-              {...option}
-              items={story.items}
-              isSelected={option.layout === selectedLayout}
-              isDisabled={completedCount !== null && option.layout !== selectedLayout}
-              onSelect={() => setSelectedLayout(option.layout)}
-            />
-          ))}
-        </View>
-        <AppText variant="detail" color="muted" className="text-center">
-          The next step can also save a PDF.
-        </AppText>
-      </ScreenScrollView>
-    </Screen>
+      <View role="radiogroup" aria-label="Layout" className="gap-3">
+        {LAYOUT_OPTIONS.map((option) => (
+          <LayoutOption
+            key={option.layout}
+            {...option}
+            items={story.items}
+            isSelected={option.layout === selectedLayout}
+            isDisabled={completedCount !== null && option.layout !== selectedLayout}
+            onSelect={() => setSelectedLayout(option.layout)}
+          />
+        ))}
+      </View>
+      <AppText variant="detail" color="muted" className="text-center">
+        The next step can also save a PDF.
+      </AppText>
+    </TitledScreen>
   );
 }

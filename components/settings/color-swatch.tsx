@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { AppText } from "@/components/ui/app-text";
 import { BasePressable } from "@/components/ui/base-pressable";
+import { RadioMark } from "@/components/ui/radio-mark";
 import { mergeClassNames } from "@/utils/merge-class-names";
-import { SelectionMark } from "./selection-mark";
 
 interface ColorSwatchProps {
   name: string;
@@ -23,7 +23,7 @@ export function ColorSwatch({ name, accessibleName, color, isSelected, onPress }
         )}
         style={{ backgroundColor: color }}
       >
-        {isSelected && <SelectionMark />}
+        {isSelected && <RadioMark isSelected />}
       </View>
       <AppText
         variant="detail"

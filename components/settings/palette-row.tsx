@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
-import { useWindowDimensions, View } from "react-native";
-import { AppText, MAX_FONT_SIZE_MULTIPLIER, useTextStyle } from "@/components/ui/app-text";
+import { View } from "react-native";
+import { AppText, useFontScale, useTextStyle } from "@/components/ui/app-text";
 import type { Palette } from "@/domain/palettes";
 import { useSettingsUpdate } from "@/hooks/settings/use-settings-update";
 import { useMeasuredSize } from "@/hooks/use-measured-size";
@@ -23,8 +23,7 @@ export function PaletteRow({ label, settingName, palette }: PaletteRowProps): Re
   const selectedColor = useSetting(settingName);
   const updateSettings = useSettingsUpdate();
   const { width, onLayout } = useMeasuredSize();
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SIZE_MULTIPLIER);
-  const minCellWidth = useTextStyle("detail").fontSize * fontScale * NAME_WIDTH_RATIO;
+  const minCellWidth = useTextStyle("detail").fontSize * useFontScale() * NAME_WIDTH_RATIO;
   const columnCount = COLUMN_COUNTS.find((count) => count * minCellWidth <= width) ?? MIN_COLUMN_COUNT;
 
   return (

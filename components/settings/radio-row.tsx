@@ -1,8 +1,7 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
-import { AppText } from "@/components/ui/app-text";
 import { BasePressable } from "@/components/ui/base-pressable";
-import { SelectionMark } from "./selection-mark";
+import { RadioMark } from "@/components/ui/radio-mark";
+import { RowText } from "@/components/ui/row-text";
 
 interface RadioRowProps {
   label: string;
@@ -21,15 +20,8 @@ export function RadioRow({ label, description, isSelected, onPress }: RadioRowPr
       onPress={onPress}
       className="min-h-16 flex-row items-center gap-3 px-3.5 py-2.5"
     >
-      {isSelected ? <SelectionMark /> : <View className="m-0.5 size-7 rounded-full border-2 border-outline" />}
-      <View className="flex-1">
-        <AppText variant="label">{label}</AppText>
-        {description !== undefined && (
-          <AppText variant="detail" color="muted">
-            {description}
-          </AppText>
-        )}
-      </View>
+      <RadioMark isSelected={isSelected} />
+      <RowText label={label} description={description} />
     </BasePressable>
   );
 }

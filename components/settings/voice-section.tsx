@@ -3,8 +3,9 @@ import type { ReactNode } from "react";
 import { Card } from "@/components/ui/card";
 import { LinkRow } from "@/components/ui/link-row";
 import { Section } from "@/components/ui/section";
-import { settingsSchema } from "@/domain/settings";
+import { type Settings, settingsSchema } from "@/domain/settings";
 import { useSettingsUpdate } from "@/hooks/settings/use-settings-update";
+import { useSpeechSample } from "@/hooks/settings/use-speech-sample";
 import { useVoices, type Voices } from "@/hooks/settings/use-voices";
 import { useSetting } from "@/store/settings";
 import { DEFAULT_VOICE_LABEL, SPEECH_RATE_LABELS } from "./option-labels";
@@ -28,6 +29,12 @@ export function VoiceSection(): ReactNode {
   const voices = useVoices();
   const speechRate = useSetting("speechRate");
   const updateSettings = useSettingsUpdate();
+  const { playSample } = useSpeechSample();
+
+  function selectRate(rate: Settings["speechRate"]): void {
+    updateSettings({ speechRate: rate });
+    playSample();
+  }
 
   return (
     <Section title="Reading aloud">
@@ -40,12 +47,7 @@ export function VoiceSection(): ReactNode {
           onPress={() => router.push("/settings/voice")}
         />
         <RowDivider />
-        <SegmentedRow
-          label="Speed"
-          options={RATE_OPTIONS}
-          selectedValue={speechRate}
-          onChange={(value) => updateSettings({ speechRate: value })}
-        />
+        <SegmentedRow label="Speed" options={RATE_OPTIONS} selectedValue={speechRate} onChange={selectRate} />
       </Card>
     </Section>
   );

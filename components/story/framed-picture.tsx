@@ -15,18 +15,29 @@ interface FramedPictureProps {
   picture: Picture;
   /** The space that the frame may fill at picture size L. */
   bounds: ImageSize;
+  /** Limits the frame at every picture size. */
+  maxHeight?: number;
   onMissing?: () => void;
   /** Drawn over the picture. */
   children?: ReactNode;
 }
 
 /** The whole, uncropped picture, at the picture size and in the frame colour that the user chose. */
-export function FramedPicture({ picture, bounds, onMissing, children }: FramedPictureProps): ReactNode {
+export function FramedPicture({
+  picture,
+  bounds,
+  maxHeight = Infinity,
+  onMissing,
+  children,
+}: FramedPictureProps): ReactNode {
   const frameColor = useSetting("frameColor");
   const scale = PICTURE_SCALES[useSetting("pictureSize")];
   const { width, height } = fitSize(
     { width: picture.imageWidth, height: picture.imageHeight },
-    { width: bounds.width * scale - 2 * FRAME_WIDTH, height: bounds.height * scale - 2 * FRAME_WIDTH },
+    {
+      width: bounds.width * scale - 2 * FRAME_WIDTH,
+      height: Math.min(bounds.height * scale, maxHeight) - 2 * FRAME_WIDTH,
+    },
   );
 
   return (

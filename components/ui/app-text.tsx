@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { Text, type TextProps } from "react-native";
+import { Text, type TextProps, useWindowDimensions } from "react-native";
 import type { ColorToken } from "@/domain/theme";
 import { useTextScale } from "@/hooks/use-text-scale";
 import { useTheme } from "@/store/theme";
@@ -25,6 +25,11 @@ export function useTextStyle(variant: TextVariant): { fontFamily: string; fontSi
   const { fontFamily, fontSize: baseFontSize, lineHeightRatio } = TEXT_VARIANTS[variant];
   const fontSize = Math.max(MIN_FONT_SIZE, Math.round(baseFontSize * useTextScale()));
   return { fontFamily, fontSize, lineHeight: Math.round(fontSize * lineHeightRatio) };
+}
+
+/** Returns the factor by which the system's font size setting scales the app's text. */
+export function useFontScale(): number {
+  return Math.min(useWindowDimensions().fontScale, MAX_FONT_SIZE_MULTIPLIER);
 }
 
 interface AppTextProps extends TextProps {

@@ -5,11 +5,7 @@ import { mergeClassNames } from "@/utils/merge-class-names";
 
 /** Buttons with `flex-1` share the row equally. Buttons with `grow` keep their text on one line and wrap instead. */
 export function ButtonRow({ children }: { children: ReactNode }): ReactNode {
-  const { isNarrow, hasSideColumn } = useWindowClass();
+  const { isCompact } = useWindowClass();
 
-  return (
-    <View className={mergeClassNames("flex-row flex-wrap gap-3", (isNarrow || hasSideColumn) && "gap-2")}>
-      {children}
-    </View>
-  );
+  return <View className={mergeClassNames("flex-row flex-wrap gap-3", isCompact && "gap-2")}>{children}</View>;
 }

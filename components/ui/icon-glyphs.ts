@@ -42,7 +42,7 @@ export const ICON_GLYPHS = {
   info: { ios: "info.circle.fill", android: "info" },
   intruder: { ios: "rectangle.and.text.magnifyingglass", android: "image_search" },
   lock: { ios: "lock.fill", android: "lock" },
-  lockOpen: { ios: "lock.open.fill", android: "lock_open" },
+  lockOpen: { ios: "lock.open.fill", android: "lock_open_right" },
   microphone: { ios: "mic.fill", android: "mic" },
   microphoneOff: { ios: "mic.slash.fill", android: "mic_off" },
   minus: { ios: "minus", android: "remove" },

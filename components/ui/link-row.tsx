@@ -1,10 +1,9 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
-import { AppText } from "./app-text";
 import { BasePressable } from "./base-pressable";
 import { Icon } from "./icon";
 import { type ChipTone, IconChip } from "./icon-chip";
 import type { IconName } from "./icon-glyphs";
+import { RowText } from "./row-text";
 
 interface LinkRowProps {
   label: string;
@@ -25,14 +24,7 @@ export function LinkRow({ label, description, icon, tone, chipSize = "small", on
       className="flex-row items-center gap-3 p-3.5"
     >
       <IconChip icon={icon} tone={tone} size={chipSize} />
-      <View className="flex-1">
-        <AppText variant={chipSize === "large" ? "subheading" : "label"}>{label}</AppText>
-        {description !== undefined && (
-          <AppText variant="detail" color="muted">
-            {description}
-          </AppText>
-        )}
-      </View>
+      <RowText label={label} description={description} labelVariant={chipSize === "large" ? "subheading" : "label"} />
       <Icon name="chevronRight" />
     </BasePressable>
   );

@@ -17,8 +17,7 @@ interface ScreenProps {
 /** The frame of every screen: safe areas, keyboard, toast, and a side column on a phone in landscape. */
 export function Screen({ header, footer, children }: ScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
-  const { hasSideColumn, isNarrow } = useWindowClass();
-  const isCompact = hasSideColumn || isNarrow;
+  const { hasSideColumn, isCompact } = useWindowClass();
   const minVerticalPadding = isCompact ? 8 : 16;
   const footerArea = footer && (
     <View className={mergeClassNames("gap-3 px-4 pt-3", isCompact && "gap-2 pt-2")}>{footer}</View>

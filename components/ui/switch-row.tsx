@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { mergeClassNames } from "@/utils/merge-class-names";
-import { AppText } from "./app-text";
 import { BasePressable } from "./base-pressable";
 import { Icon } from "./icon";
+import { RowText } from "./row-text";
 
 interface SwitchRowProps {
   label: string;
@@ -23,14 +23,7 @@ export function SwitchRow({ label, description, isOn, onChange }: SwitchRowProps
       onPress={() => onChange(!isOn)}
       className="min-h-14 flex-row items-center gap-3 px-3.5 py-3"
     >
-      <View className="flex-1">
-        <AppText variant="label">{label}</AppText>
-        {description !== undefined && (
-          <AppText variant="detail" color="muted">
-            {description}
-          </AppText>
-        )}
-      </View>
+      <RowText label={label} description={description} />
       <View
         className={mergeClassNames(
           "h-8 w-13 justify-center rounded-full border-2 px-0.5",

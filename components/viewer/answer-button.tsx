@@ -7,6 +7,7 @@ import type { IconName } from "@/components/ui/icon-glyphs";
 import { useIsPlaying } from "@/hooks/use-playback";
 import { useWindowClass } from "@/hooks/use-window-class";
 import { mergeClassNames } from "@/utils/merge-class-names";
+import { MAX_TALK_FONT_SCALE } from "./talk-font-scale";
 
 const ANSWER_TONES = {
   correct: { color: "correct", idle: "border-correct bg-correct-tint", speaking: "border-correct bg-correct" },
@@ -29,7 +30,7 @@ interface AnswerButtonProps {
 /** It is filled while its text is spoken, so that the listener also sees the answer. */
 export function AnswerButton({ text, icon, tone = "neutral", onSpeak }: AnswerButtonProps): ReactNode {
   const isSpeaking = useIsPlaying(text);
-  const { isNarrow, hasSideColumn } = useWindowClass();
+  const { isCompact } = useWindowClass();
   const { color, idle, speaking } = ANSWER_TONES[tone];
   const contentColor = isSpeaking ? "on-accent" : color;
   const isLarge = tone !== "neutral";
@@ -39,7 +40,7 @@ export function AnswerButton({ text, icon, tone = "neutral", onSpeak }: AnswerBu
       label={text}
       className={mergeClassNames(
         "flex-1 items-center justify-center rounded-card border-continuous px-2 py-1.5",
-        isNarrow || hasSideColumn ? "min-h-16" : "min-h-21",
+        isCompact ? "min-h-16" : "min-h-21",
         isLarge ? "flex-row gap-2.5 border-2" : "border",
         isSpeaking ? speaking : idle,
       )}
@@ -49,7 +50,12 @@ export function AnswerButton({ text, icon, tone = "neutral", onSpeak }: AnswerBu
       <Icon name={icon} color={contentColor} size={isLarge ? 32 : 28} />
       {/* Growing keeps the icons of a row level when only some of its labels wrap. */}
       <View className={isLarge ? undefined : "grow justify-center"}>
-        <AppText variant={isLarge ? "heading" : "label"} color={contentColor} className="text-center">
+        <AppText
+          maxFontSizeMultiplier={MAX_TALK_FONT_SCALE}
+          variant={isLarge ? "heading" : "label"}
+          color={contentColor}
+          className="text-center"
+        >
           {text}
         </AppText>
       </View>

@@ -20,6 +20,7 @@ export function FinishButton(): ReactNode {
       icon="check"
       variant="primary"
       size="main"
+      className="grow"
       disabled={!isEnabled}
       filtersRepeatedTaps
       onPress={router.back}

@@ -6,6 +6,7 @@ import { Icon } from "@/components/ui/icon";
 import { useIsPlaying } from "@/hooks/use-playback";
 import { useWindowClass } from "@/hooks/use-window-class";
 import { mergeClassNames } from "@/utils/merge-class-names";
+import { MAX_TALK_FONT_SCALE } from "./talk-font-scale";
 
 const STATEMENT = "I find speaking hard.";
 const REQUESTS = [
@@ -18,8 +19,7 @@ const SPOKEN_TEXT = [STATEMENT, ...REQUESTS.map(({ text }) => text)].join(" ");
 /** Tells the listener what helps. A tap reads it aloud. */
 export function ListenerCard({ onSpeak }: { onSpeak: (text: string) => void }): ReactNode {
   const isSpeaking = useIsPlaying(SPOKEN_TEXT);
-  const { isNarrow, hasSideColumn } = useWindowClass();
-  const isCompact = isNarrow || hasSideColumn;
+  const { isCompact } = useWindowClass();
 
   return (
     <BasePressable
@@ -34,7 +34,11 @@ export function ListenerCard({ onSpeak }: { onSpeak: (text: string) => void }): 
       onPress={() => onSpeak(SPOKEN_TEXT)}
     >
       <View className="flex-row items-center gap-1">
-        <AppText variant={isCompact ? "subheading" : "heading"} className="flex-1">
+        <AppText
+          maxFontSizeMultiplier={MAX_TALK_FONT_SCALE}
+          variant={isCompact ? "subheading" : "heading"}
+          className="flex-1"
+        >
           {STATEMENT}
         </AppText>
         <Icon name={isSpeaking ? "waveform" : "speaker"} color="primary" size={28} />
@@ -42,7 +46,11 @@ export function ListenerCard({ onSpeak }: { onSpeak: (text: string) => void }): 
       {REQUESTS.map(({ icon, text }) => (
         <View key={text} className="flex-row items-center gap-2.5">
           <Icon name={icon} color="muted" />
-          <AppText variant={isCompact ? "detail" : "body"} className="flex-1">
+          <AppText
+            maxFontSizeMultiplier={MAX_TALK_FONT_SCALE}
+            variant={isCompact ? "detail" : "body"}
+            className="flex-1"
+          >
             {text}
           </AppText>
         </View>

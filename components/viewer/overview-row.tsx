@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { CaptionText, useCaptionStyle } from "@/components/story/caption-text";
 import { NumberBadge } from "@/components/story/number-badge";
 import { StoryImage } from "@/components/story/story-image";
+import { useFontScale } from "@/components/ui/app-text";
 import { BasePressable } from "@/components/ui/base-pressable";
 import type { StoryItem } from "@/domain/story";
 import { getOverviewRowLayout } from "@/domain/viewer/overview-layout";
@@ -32,7 +33,7 @@ export function OverviewRow({
   onPress,
 }: OverviewRowProps): ReactNode {
   const { fontSize } = useCaptionStyle("compact");
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { isStacked, pictureColumnWidth, pictureSize } = getOverviewRowLayout(
     item,
     { width: width - SPACING_WIDTH, height: listHeight },

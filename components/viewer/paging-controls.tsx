@@ -1,11 +1,16 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { PositionDots } from "@/components/story/position-dots";
 import { Button } from "@/components/ui/button";
 import { ButtonRow } from "@/components/ui/button-row";
 import { useIsPlaying } from "@/hooks/use-playback";
+import { ControlColumn } from "./control-column";
 import { FinishButton } from "./finish-button";
+import { PauseButton } from "./pause-button";
 import { StackedButton } from "./stacked-button";
+
+/** In a taller window Pause has its own row, so that Next keeps its full width and either thumb reaches both. */
+const MIN_HEIGHT_FOR_PAUSE_ROW = 740;
 
 interface PagingControlsProps {
   index: number;
@@ -21,10 +26,16 @@ interface PagingControlsProps {
 export function PagingControls(props: PagingControlsProps): ReactNode {
   const { index, pageCount, hasAutoPaging, isPaused, onPausedChange, onIndexChange, onListen, onTalk } = props;
   const isPlaying = useIsPlaying();
+  const hasPauseRow = useWindowDimensions().height >= MIN_HEIGHT_FOR_PAUSE_ROW;
+  const isLastPage = index === pageCount - 1;
+  const pauseButton = hasAutoPaging && (
+    <PauseButton isPaused={isPaused} isDisabled={isLastPage} hasOwnRow={hasPauseRow} onPausedChange={onPausedChange} />
+  );
 
   return (
-    <>
+    <ControlColumn>
       <PositionDots index={index} count={pageCount} />
+      {hasPauseRow && pauseButton}
       <ButtonRow>
         <StackedButton
           label="Previous"
@@ -41,17 +52,10 @@ export function PagingControls(props: PagingControlsProps): ReactNode {
         <StackedButton label="Talk" icon="talk" onPress={onTalk} />
       </ButtonRow>
       <ButtonRow>
-        {hasAutoPaging && (
-          <StackedButton
-            label={isPaused ? "Resume" : "Pause"}
-            icon={isPaused ? "play" : "pause"}
-            variant="tinted"
-            onPress={() => onPausedChange(!isPaused)}
-          />
-        )}
+        {!hasPauseRow && pauseButton}
         {/* The basis is the gap between the two columns that the main action spans beside Pause. */}
         <View className="grow-2 basis-3">
-          {index === pageCount - 1 ? (
+          {isLastPage ? (
             <FinishButton />
           ) : (
             <Button
@@ -66,6 +70,6 @@ export function PagingControls(props: PagingControlsProps): ReactNode {
           )}
         </View>
       </ButtonRow>
-    </>
+    </ControlColumn>
   );
 }

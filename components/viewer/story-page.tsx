@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { CaptionText, useCaptionStyle } from "@/components/story/caption-text";
 import { FramedPicture } from "@/components/story/framed-picture";
-import { MAX_FONT_SIZE_MULTIPLIER } from "@/components/ui/app-text";
+import { useFontScale } from "@/components/ui/app-text";
 import { BasePressable } from "@/components/ui/base-pressable";
 import { Button } from "@/components/ui/button";
 import { hasSound, type StoryItem } from "@/domain/story";
@@ -31,14 +31,15 @@ export function StoryPage(props: StoryPageProps): ReactNode {
   const { item, width, height, isCurrent, playbackFailure, onPlay, onReplace, onScrollingChange } = props;
   const { height: captionHeight, isMeasured, onLayout: onCaptionLayout } = useMeasuredSize();
   const [missingUri, setMissingUri] = useState<string | null>(null);
-  const { lineHeight } = useCaptionStyle();
-  const { fontScale } = useWindowDimensions();
+  const lineHeight = useCaptionStyle().lineHeight * useFontScale();
   const { maxPictureHeight, scrollStep } = getPageLayout({
     pageHeight: height,
     captionHeight: isMeasured ? captionHeight : 0,
-    lineHeight: lineHeight * Math.min(fontScale, MAX_FONT_SIZE_MULTIPLIER),
+    lineHeight,
   });
-  const pictureBounds = { width: width - 2 * SIDE_MARGIN, height: maxPictureHeight };
+  // Picture sizes S and M scale the room above one line of text, so a longer caption does not shrink them twice.
+  const fullPictureHeight = Math.max(maxPictureHeight, height - lineHeight - 2 * PICTURE_GAP);
+  const pictureBounds = { width: width - 2 * SIDE_MARGIN, height: fullPictureHeight };
 
   return (
     <PageScrollView
@@ -57,7 +58,12 @@ export function StoryPage(props: StoryPageProps): ReactNode {
           onPress={onPlay}
         >
           <FramePulse playbackFailure={playbackFailure} cornerRadius={26}>
-            <FramedPicture picture={item} bounds={pictureBounds} onMissing={() => setMissingUri(item.imageUri)}>
+            <FramedPicture
+              picture={item}
+              bounds={pictureBounds}
+              maxHeight={maxPictureHeight}
+              onMissing={() => setMissingUri(item.imageUri)}
+            >
               <SoundBadge item={item} hasFailed={playbackFailure !== null} />
             </FramedPicture>
           </FramePulse>

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from "react";
 import { useEditorEntry } from "@/components/story/use-editor-entry";
+import { DoubleTapGuard } from "@/components/ui/double-tap-guard";
 import { Screen } from "@/components/ui/screen";
 import type { Story } from "@/domain/story";
 import { useAnnouncement } from "@/hooks/use-announcement";
@@ -12,7 +13,7 @@ import { StoryPager } from "./story-pager";
 import { TalkPanel } from "./talk-panel";
 import { ViewerHeader } from "./viewer-header";
 
-type ViewerMode = "paging" | "talk" | "overview";
+type ViewerMode = "paging" | "answers" | "card" | "overview";
 
 export function StoryViewer({ story }: { story: Story }): ReactNode {
   const { index, playbackFailure, turnPage, playPicture } = useStoryViewer(story);
@@ -21,7 +22,7 @@ export function StoryViewer({ story }: { story: Story }): ReactNode {
   const [isPaused, setIsPaused] = useState(false);
   const [isDragging, setIsDragging] = useState(false);
   const { items, title } = story;
-  const hasAutoPaging = useSetting("autoPage") && index < items.length - 1;
+  const hasAutoPaging = useSetting("autoPage");
   const isOverview = mode === "overview";
 
   useAnnouncement(isOverview ? null : `Picture ${index + 1} of ${items.length}`);
@@ -32,27 +33,33 @@ export function StoryViewer({ story }: { story: Story }): ReactNode {
     return editStory(story);
   }
 
-  const footers: Record<ViewerMode, ReactNode> = {
-    paging: (
-      <PagingControls
-        index={index}
-        pageCount={items.length}
-        hasAutoPaging={hasAutoPaging}
-        isPaused={isPaused}
-        onPausedChange={setIsPaused}
-        onIndexChange={turnPage}
-        onListen={() => playPicture(index)}
-        onTalk={() => setMode("talk")}
-      />
-    ),
-    talk: <TalkPanel onClose={() => setMode("paging")} />,
-    overview: null,
-  };
+  const footer = !isOverview && (
+    <DoubleTapGuard actionId={mode}>
+      {mode === "paging" ? (
+        <PagingControls
+          index={index}
+          pageCount={items.length}
+          hasAutoPaging={hasAutoPaging}
+          isPaused={isPaused}
+          onPausedChange={setIsPaused}
+          onIndexChange={turnPage}
+          onListen={() => playPicture(index)}
+          onTalk={() => setMode("answers")}
+        />
+      ) : (
+        <TalkPanel
+          isCardShown={mode === "card"}
+          onToggleCard={() => setMode(mode === "card" ? "answers" : "card")}
+          onClose={() => setMode("paging")}
+        />
+      )}
+    </DoubleTapGuard>
+  );
 
   return (
     <AutoPagingArea
       index={index}
-      isEnabled={hasAutoPaging && !isPaused && mode === "paging"}
+      isEnabled={hasAutoPaging && !isPaused && mode === "paging" && index < items.length - 1}
       isDragging={isDragging}
       onAdvance={() => turnPage(index + 1)}
     >
@@ -64,7 +71,7 @@ export function StoryViewer({ story }: { story: Story }): ReactNode {
             onToggleOverview={() => setMode(isOverview ? "paging" : "overview")}
           />
         }
-        footer={footers[mode]}
+        footer={footer}
       >
         {isOverview ? (
           <StoryOverview items={items} index={index} playbackFailure={playbackFailure} onPlay={playPicture} />

@@ -1,17 +1,25 @@
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { Button } from "@/components/ui/button";
 import { ButtonRow } from "@/components/ui/button-row";
-import { DoubleTapGuard } from "@/components/ui/double-tap-guard";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useHardwareBack } from "@/hooks/use-hardware-back";
 import { usePlayback } from "@/hooks/use-playback";
 import { AnswerButton } from "./answer-button";
+import { ControlColumn } from "./control-column";
 import { ListenerCard } from "./listener-card";
 
+/** Half of the row, or a whole row when a large font needs it. */
+const HALF_ROW_CLASS_NAME = "min-h-16 min-w-[48%] grow px-2";
+
+interface TalkPanelProps {
+  isCardShown: boolean;
+  onToggleCard: () => void;
+  onClose: () => void;
+}
+
 /** Spoken answers and a card for the listener. It replaces the paging controls, so the picture stays visible. */
-export function TalkPanel({ onClose }: { onClose: () => void }): ReactNode {
+export function TalkPanel({ isCardShown, onToggleCard, onClose }: TalkPanelProps): ReactNode {
   const { speakText } = usePlayback();
-  const [isCardShown, setIsCardShown] = useState(false);
 
   useHardwareBack(onClose);
   useAnnouncement(isCardShown ? "My card" : "Answers");
@@ -21,7 +29,7 @@ export function TalkPanel({ onClose }: { onClose: () => void }): ReactNode {
   }
 
   return (
-    <>
+    <ControlColumn collapsable={false} onAccessibilityEscape={onClose}>
       {isCardShown ? (
         <ListenerCard onSpeak={startSpeech} />
       ) : (
@@ -30,14 +38,11 @@ export function TalkPanel({ onClose }: { onClose: () => void }): ReactNode {
             <AnswerButton text="Yes" icon="thumbUp" tone="correct" onSpeak={startSpeech} />
             <AnswerButton text="No" icon="thumbDown" tone="destructive" onSpeak={startSpeech} />
           </ButtonRow>
-          {/* This row appears under the finger that pressed Talk. */}
-          <DoubleTapGuard actionId="answers" guardsOnMount>
-            <ButtonRow>
-              <AnswerButton text="Not sure" icon="help" onSpeak={startSpeech} />
-              <AnswerButton text="Please wait" icon="wait" onSpeak={startSpeech} />
-              <AnswerButton text="Say it again" icon="repeat" onSpeak={startSpeech} />
-            </ButtonRow>
-          </DoubleTapGuard>
+          <ButtonRow>
+            <AnswerButton text="Not sure" icon="help" onSpeak={startSpeech} />
+            <AnswerButton text="Please wait" icon="wait" onSpeak={startSpeech} />
+            <AnswerButton text="Say it again" icon="repeat" onSpeak={startSpeech} />
+          </ButtonRow>
         </>
       )}
       <ButtonRow>
@@ -45,12 +50,21 @@ export function TalkPanel({ onClose }: { onClose: () => void }): ReactNode {
           label={isCardShown ? "Answers" : "My card"}
           icon={isCardShown ? "talk" : "card"}
           variant="tinted"
-          className="flex-1"
+          size="medium"
+          className={HALF_ROW_CLASS_NAME}
           filtersRepeatedTaps
-          onPress={() => setIsCardShown(!isCardShown)}
+          onPress={onToggleCard}
         />
-        <Button label="Close" icon="close" variant="tinted" className="flex-1" filtersRepeatedTaps onPress={onClose} />
+        <Button
+          label="Close"
+          icon="close"
+          variant="tinted"
+          size="medium"
+          className={HALF_ROW_CLASS_NAME}
+          filtersRepeatedTaps
+          onPress={onClose}
+        />
       </ButtonRow>
-    </>
+    </ControlColumn>
   );
 }

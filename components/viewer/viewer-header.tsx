@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
+import { DoubleTapGuard } from "@/components/ui/double-tap-guard";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { useWindowClass } from "@/hooks/use-window-class";
 
@@ -14,20 +15,23 @@ interface ViewerHeaderProps {
 }
 
 export function ViewerHeader({ title, isOverview, onToggleOverview }: ViewerHeaderProps): ReactNode {
-  const { isNarrow, hasSideColumn, isTablet } = useWindowClass();
-  const hasSmallTitle = isNarrow || hasSideColumn || (!isTablet && title.length > MAX_LARGE_TITLE_LENGTH);
+  const { isNarrow, isCompact, isTablet } = useWindowClass();
+  const hasSmallTitle = isCompact || (!isTablet && title.length > MAX_LARGE_TITLE_LENGTH);
   const maxLineCount = isNarrow ? 1 : 2;
+  const toggleLabel = isOverview ? "Show one" : "Show all";
 
   return (
     <>
       <ScreenHeader>
-        <Button
-          label={isOverview ? "Show one" : "Show all"}
-          icon={isOverview ? "showOne" : "showAll"}
-          size="pill"
-          filtersRepeatedTaps
-          onPress={onToggleOverview}
-        />
+        <DoubleTapGuard actionId={toggleLabel}>
+          <Button
+            label={toggleLabel}
+            icon={isOverview ? "showOne" : "showAll"}
+            size="pill"
+            filtersRepeatedTaps
+            onPress={onToggleOverview}
+          />
+        </DoubleTapGuard>
       </ScreenHeader>
       <AppText
         role="heading"

@@ -10,13 +10,10 @@ function createPlatformWithVoices(listVoices) {
 }
 
 describe("Speech", () => {
-  test("tests the sound at three increasing speeds", async () => {
+  test("speaks a sample at each of three increasing speeds", async () => {
     const { user, platform } = await renderApp({ url: "/settings/speech" });
 
-    for (const optionName of ["Speed Slow", "Speed Normal", "Speed Fast"]) {
-      await chooseOptions(user, optionName);
-      await pressButtons(user, "Test the sound", "Stop");
-    }
+    await chooseOptions(user, "Speed Slow", "Speed Normal", "Speed Fast");
 
     const [slowRate, normalRate, fastRate] = platform.speechSynthesizer.utterances.map(({ rate }) => rate);
     expect(slowRate).toBeLessThan(normalRate);
@@ -32,10 +29,10 @@ describe("Speech", () => {
     expect(screen.getByRole("alert")).toHaveTextContent(/Check the volume/);
   });
 
-  test("stops the sound test on leaving the page", async () => {
+  test.each(["Stop", "Back"])("stops the sound test on %s", async (buttonName) => {
     const { user, platform } = await renderApp({ url: "/settings/speech" });
 
-    await pressButtons(user, "Test the sound", "Back");
+    await pressButtons(user, "Test the sound", buttonName);
 
     expect(platform.speechSynthesizer.isPlaying()).toBe(false);
   });

@@ -3,6 +3,7 @@ import { createFakePlatform } from "@/test/fakes/fake-platform";
 import { getButton, pressButtons, renderApp } from "@/test/support/render-app";
 import { launchServices, storeStory } from "@/test/support/storage";
 import { buildStory } from "@/test/support/stories";
+import { pressSystemBack } from "@/test/support/system-back";
 import { readStoredSettings } from "./settings-actions";
 
 const CODE = "2580";
@@ -131,6 +132,16 @@ describe("while the lock is on", () => {
     expect(getButton("Lunch")).toBeOnTheScreen();
   });
 
+  test("closes the code dialog, and opens nothing, on the system's Back", async () => {
+    const { user } = await renderLockedApp();
+    await pressButtons(user, "Settings");
+
+    await pressSystemBack(getButton("1"));
+
+    expect(screen.queryByText(CODE_PROMPT)).not.toBeOnTheScreen();
+    expect(screen).toHavePathname("/");
+  });
+
   test("asks for the code to duplicate a story", async () => {
     const { user } = await renderLockedApp();
 
@@ -183,6 +194,16 @@ describe("a forgotten code", () => {
     expect(await readStoredSettings(platform)).toMatchObject({ supporterCode: null, fontSize: "L" });
     await pressButtons(user, "Back");
     expect(getButton("Lunch")).toBeOnTheScreen();
+  });
+
+  test("can still be entered after the system's Back", async () => {
+    const { user } = await renderLockedApp();
+    await pressButtons(user, "Settings", "Forgot code");
+
+    await pressSystemBack(getButton("1"));
+    await pressButtons(user, ...CODE);
+
+    expect(screen).toHavePathname("/settings");
   });
 
   test("is not cleared by copying the shown digits", async () => {

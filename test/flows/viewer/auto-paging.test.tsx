@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
-import { advanceTime, pressButtons } from "@/test/support/render-app";
+import { advanceTime, getButton, pressButtons } from "@/test/support/render-app";
 import { buildRecording } from "@/test/support/stories";
 import { finishSound, getPositionText, renderViewer } from "@/test/support/viewer";
 
@@ -153,6 +153,16 @@ describe("pausing", () => {
     await pressButtons(user, startName);
 
     await expectPageTurn(INTERVAL_MS, "2 of 3");
+  });
+
+  test("stays paused after a double tap on Pause", async () => {
+    const { user } = await renderAutoPaging();
+
+    await pressButtons(user, "Pause");
+    await user.press(getButton("Resume"));
+    await advanceTime(20_000);
+
+    expect(getPositionText()).toBe("1 of 3");
   });
 
   test("stops while the app is in the background", async () => {

@@ -114,7 +114,9 @@ describe("a picture with no recording and no caption", () => {
   test("does not pulse again on return from Show all", async () => {
     const { user } = await renderViewer({ items: [{}, {}] });
 
-    await pressButtons(user, "Picture 1", "Show all", "Show one");
+    await pressButtons(user, "Picture 1", "Show all");
+    await advanceTime(1000);
+    await pressButtons(user, "Show one");
 
     expect(await countFramePulses()).toBe(0);
   });
