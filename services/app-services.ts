@@ -1,5 +1,5 @@
 import type { AppPlatform } from "@/platform/app-platform";
-import { createEditorServices, type EditorServices } from "./editor-services";
+import { createEditorServices, type EditorServices } from "./editor/editor-services";
 import { createPictureImporter, type PictureImporter } from "./picture-importer";
 import { createPlaybackService, type PlaybackService } from "./playback-service";
 import { createRecordingService, type RecordingService } from "./recording-service";

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { MAX_CAPTION_LENGTH } from "@/domain/story";
-import { useDraftUpdates } from "@/hooks/use-draft-updates";
-import type { FieldEvents } from "@/hooks/use-field-scroll";
+import { useDraftUpdates } from "@/hooks/editor/use-draft-updates";
+import type { FieldEvents } from "@/hooks/editor/use-field-scroll";
 import { useWindowClass } from "@/hooks/use-window-class";
 import { useDraftItem } from "@/store/draft";
 import { LabelledField } from "./labelled-field";

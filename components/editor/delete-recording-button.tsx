@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { Button } from "@/components/ui/button";
 import { useDialogs } from "@/components/ui/use-dialogs";
-import { useDraftUpdates } from "@/hooks/use-draft-updates";
+import { useDraftUpdates } from "@/hooks/editor/use-draft-updates";
 
 export function DeleteRecordingButton({ itemId }: { itemId: string }): ReactNode {
   const { updateDraftItem } = useDraftUpdates();

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { Card } from "@/components/ui/card";
 import { SwitchRow } from "@/components/ui/switch-row";
-import { useDraftUpdates } from "@/hooks/use-draft-updates";
+import { useDraftUpdates } from "@/hooks/editor/use-draft-updates";
 import { useDraftItem } from "@/store/draft";
 
 export function IntruderCard({ itemId }: { itemId: string }): ReactNode {

@@ -3,7 +3,7 @@ import { type TextInputProps, View } from "react-native";
 import { AppText } from "@/components/ui/app-text";
 import { TextField } from "@/components/ui/text-field";
 import { truncateText } from "@/domain/story";
-import type { FieldEvents } from "@/hooks/use-field-scroll";
+import type { FieldEvents } from "@/hooks/editor/use-field-scroll";
 
 interface LabelledFieldProps extends TextInputProps {
   label: string;

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import Animated, { LinearTransition } from "react-native-reanimated";
 import { AppText } from "@/components/ui/app-text";
-import { useMissingImages } from "@/hooks/use-missing-images";
+import { useMissingImages } from "@/hooks/editor/use-missing-images";
 import { useDraftItemIds } from "@/store/draft";
 import { formatCount } from "@/utils/format-count";
 import { MissingPictureNotice } from "./missing-picture-notice";

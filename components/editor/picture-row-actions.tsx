@@ -4,7 +4,7 @@ import { StoryImage } from "@/components/story/story-image";
 import { Button } from "@/components/ui/button";
 import { useDialogs } from "@/components/ui/use-dialogs";
 import { moveItem, removeItem } from "@/domain/draft";
-import { useDraftUpdates } from "@/hooks/use-draft-updates";
+import { useDraftUpdates } from "@/hooks/editor/use-draft-updates";
 import { useDraftPicture } from "@/store/draft";
 
 const BUTTON_STYLE = { variant: "subtle", size: "small", className: "grow gap-0.5 px-1" } as const;

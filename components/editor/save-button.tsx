@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { Keyboard } from "react-native";
 import { Button } from "@/components/ui/button";
-import { DRAFT_WRITE_FAILURE_MESSAGE } from "@/hooks/use-draft-updates";
+import { DRAFT_WRITE_FAILURE_MESSAGE } from "@/hooks/editor/use-draft-updates";
 import { useErrorToast } from "@/hooks/use-error-toast";
 import { useServices } from "@/store/services";
 import { useToast } from "@/store/toast";

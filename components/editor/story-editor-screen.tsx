@@ -4,7 +4,7 @@ import { OpenFileButton } from "@/components/transfer/open-file-button";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { ScreenTitle } from "@/components/ui/screen-title";
-import { useFieldScroll } from "@/hooks/use-field-scroll";
+import { useFieldScroll } from "@/hooks/editor/use-field-scroll";
 import { useWindowClass } from "@/hooks/use-window-class";
 import { useDraft } from "@/store/draft";
 import { useServices } from "@/store/services";

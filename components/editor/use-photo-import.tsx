@@ -3,7 +3,7 @@ import type { PickRequest } from "@/domain/draft";
 import { MAX_ITEM_COUNT } from "@/domain/story";
 import { STORAGE_FULL_ADVICE } from "@/hooks/use-error-toast";
 import type { PickedImage } from "@/platform/image-picker";
-import type { SkippedPhotoCounts } from "@/services/photo-batch-importer";
+import type { SkippedPhotoCounts } from "@/services/editor/photo-batch-importer";
 import { useServices } from "@/store/services";
 import { useToast } from "@/store/toast";
 import { formatCount } from "@/utils/format-count";

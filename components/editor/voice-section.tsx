@@ -7,7 +7,7 @@ import { Card } from "@/components/ui/card";
 import { DoubleTapGuard } from "@/components/ui/double-tap-guard";
 import { PermissionNotice } from "@/components/ui/permission-notice";
 import { Section } from "@/components/ui/section";
-import type { ItemRecording } from "@/hooks/use-item-recording";
+import type { ItemRecording } from "@/hooks/editor/use-item-recording";
 import { useDraftItem } from "@/store/draft";
 import { DeleteRecordingButton } from "./delete-recording-button";
 import { PlayRecordingButton } from "./play-recording-button";

@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from "react";
 import { Button } from "@/components/ui/button";
-import { useDraftUpdates } from "@/hooks/use-draft-updates";
+import { useDraftUpdates } from "@/hooks/editor/use-draft-updates";
 
 interface WordChipProps {
   itemId: string;

@@ -4,7 +4,7 @@ import { BasePressable } from "@/components/ui/base-pressable";
 import { Icon } from "@/components/ui/icon";
 import { SYMBOL_SETS, type SymbolSetId } from "@/domain/symbol-sets";
 import { searchSymbols } from "@/domain/symbols/symbol-search";
-import { useSymbolIndex } from "@/hooks/use-symbol-index";
+import { useSymbolIndex } from "@/hooks/symbols/use-symbol-index";
 import { useServices } from "@/store/services";
 import { formatCount } from "@/utils/format-count";
 import { SymbolImage } from "./symbol-image";

@@ -3,7 +3,7 @@ import { Keyboard } from "react-native";
 import { Spinner } from "@/components/ui/spinner";
 import type { SymbolSetId } from "@/domain/symbol-sets";
 import { getSymbolEntry, type SymbolEntry } from "@/domain/symbols/symbol-index";
-import { useSymbolIndex } from "@/hooks/use-symbol-index";
+import { useSymbolIndex } from "@/hooks/symbols/use-symbol-index";
 import { LoadFailureMessage } from "./load-failure-message";
 import { SearchResults } from "./search-results";
 import { SymbolGrid } from "./symbol-grid";

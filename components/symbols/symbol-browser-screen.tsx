@@ -6,7 +6,7 @@ import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { ScreenTitle } from "@/components/ui/screen-title";
 import { useMeasuredSize } from "@/hooks/use-measured-size";
-import { useSymbolChoice } from "@/hooks/use-symbol-choice";
+import { useSymbolChoice } from "@/hooks/symbols/use-symbol-choice";
 import { useWindowClass } from "@/hooks/use-window-class";
 import { useServices } from "@/store/services";
 import { useObservable } from "@/store/use-observable";

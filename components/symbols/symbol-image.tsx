@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { MissingPicture } from "@/components/story/missing-picture";
 import { getSymbolImageId, type SymbolEntry } from "@/domain/symbols/symbol-index";
-import { useSymbolImage } from "@/hooks/use-symbol-image";
+import { useSymbolImage } from "@/hooks/symbols/use-symbol-image";
 import { mergeClassNames } from "@/utils/merge-class-names";
 
 /** A symbol on white, sized by `className`. It is decorative: the enclosing control has the name. */

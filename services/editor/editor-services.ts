@@ -3,8 +3,8 @@ import { createDraftTasks, type DraftTasks } from "./draft-tasks";
 import { createItemMediaEditor, type ItemMediaEditor } from "./item-media-editor";
 import { createPhotoBatchImporter, type PhotoBatchImporter } from "./photo-batch-importer";
 import { createPhotoPicker, type PhotoPicker } from "./photo-picker";
-import type { PictureImporter } from "./picture-importer";
-import type { StorageServices } from "./storage-services";
+import type { PictureImporter } from "@/services/picture-importer";
+import type { StorageServices } from "@/services/storage-services";
 
 /** The services that bring photos and recordings into the draft. */
 export interface EditorServices {

@@ -4,8 +4,8 @@ import type { SymbolEntry } from "@/domain/symbols/symbol-index";
 import { appendSymbolItem, replaceWithSymbol } from "@/domain/symbols/symbol-item";
 import { useDraft } from "@/store/draft";
 import { useServices } from "@/store/services";
-import { useDraftUpdates } from "./use-draft-updates";
-import { useErrorToast } from "./use-error-toast";
+import { useDraftUpdates } from "@/hooks/editor/use-draft-updates";
+import { useErrorToast } from "@/hooks/use-error-toast";
 
 /** Returns a function that appends a symbol to the draft, or puts it in the item with `replacedItemId`, and goes back. */
 export function useSymbolChoice(replacedItemId: string | undefined): (symbol: SymbolEntry) => Promise<void> {

@@ -3,8 +3,8 @@ import type { FileStore } from "@/platform/file-store";
 import { getFileExtension } from "@/utils/get-file-extension";
 import { ignoreError } from "@/utils/ignore-error";
 import type { DraftTasks } from "./draft-tasks";
-import type { MediaStore } from "./media-store";
-import type { PictureImporter } from "./picture-importer";
+import type { MediaStore } from "@/services/media-store";
+import type { PictureImporter } from "@/services/picture-importer";
 
 /** Changes the files of one draft item. After a rejection the item is unchanged. */
 export interface ItemMediaEditor {

@@ -1,7 +1,7 @@
 import { getPickLimit, type PickRequest } from "@/domain/draft";
 import type { ImagePicker, PickedImage, PickResult } from "@/platform/image-picker";
 import { ignoreError } from "@/utils/ignore-error";
-import type { StorageServices } from "./storage-services";
+import type { StorageServices } from "@/services/storage-services";
 
 /** Opens the camera or the gallery for the draft, in a way that survives the end of the process. */
 export interface PhotoPicker {

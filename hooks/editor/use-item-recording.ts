@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent } from "react";
 import { Keyboard } from "react-native";
 import { useServices } from "@/store/services";
-import { useErrorToast } from "./use-error-toast";
-import { useRecording } from "./use-recording";
+import { useErrorToast } from "@/hooks/use-error-toast";
+import { useRecording } from "@/hooks/use-recording";
 
 export interface ItemRecording {
   isRecording: boolean;

@@ -5,8 +5,8 @@ import type { PickedImage } from "@/platform/image-picker";
 import { createObservable, type Observable } from "@/utils/observable";
 import { createTaskQueue } from "@/utils/task-queue";
 import type { DraftTasks, DraftTaskScope } from "./draft-tasks";
-import type { PictureImporter } from "./picture-importer";
-import { StorageWriteError } from "./storage-write-error";
+import type { PictureImporter } from "@/services/picture-importer";
+import { StorageWriteError } from "@/services/storage-write-error";
 
 /** The numbers of photos that were not added, by cause. */
 export interface SkippedPhotoCounts {

@@ -4,7 +4,7 @@ import type { ItemContent } from "@/domain/story";
 import { StorageWriteError } from "@/services/storage-write-error";
 import { useServices } from "@/store/services";
 import { useToast } from "@/store/toast";
-import { STORAGE_FULL_ADVICE } from "./use-error-toast";
+import { STORAGE_FULL_ADVICE } from "@/hooks/use-error-toast";
 
 export const DRAFT_WRITE_FAILURE_MESSAGE = "Your changes cannot be saved yet.";
 

@@ -2,7 +2,7 @@ import type { Draft } from "@/domain/draft";
 import { listMediaUris } from "@/domain/story";
 import { ignoreError } from "@/utils/ignore-error";
 import { createObservable, type Observable } from "@/utils/observable";
-import type { StorageServices } from "./storage-services";
+import type { StorageServices } from "@/services/storage-services";
 
 export interface DraftTaskScope {
   /** Returns the current state of the draft for which the task started, or null once that draft has closed. */
