@@ -1,12 +1,12 @@
 import { type ReactNode, useRef } from "react";
-import { type ScrollView, useWindowDimensions, View } from "react-native";
+import { type ScrollView, View } from "react-native";
 import { ButtonRow } from "@/components/ui/button-row";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { Section } from "@/components/ui/section";
 import { useFieldScroll } from "@/hooks/editor/use-field-scroll";
 import { useItemRecording } from "@/hooks/editor/use-item-recording";
-import { useTextScale } from "@/hooks/use-text-scale";
+import { useToolPosition } from "@/hooks/editor/use-tool-position";
 import { useWindowClass } from "@/hooks/use-window-class";
 import { CaptionField } from "./caption-field";
 import { EditorScrollView } from "./editor-scroll-view";
@@ -16,9 +16,6 @@ import { PicturePreview } from "./picture-preview";
 import { PictureTools } from "./picture-tools";
 import { TargetWordCard } from "./target-word-card";
 import { VoiceSection } from "./voice-section";
-
-/** At text scale 1, a narrower header cannot hold Back, Rotate and Replace in one row. */
-const MIN_WIDTH_FOR_HEADER_TOOLS = 384;
 
 interface PictureEditorScreenProps {
   itemId: string;
@@ -30,10 +27,8 @@ export function PictureEditorScreen({ itemId, isRecordingAll }: PictureEditorScr
   const recording = useItemRecording(itemId, isRecordingAll);
   const scrollViewRef = useRef<ScrollView>(null);
   const { onScrollViewLayout, fieldEvents } = useFieldScroll(scrollViewRef);
-  const { width, fontScale } = useWindowDimensions();
   const { hasSideColumn } = useWindowClass();
-  const textScale = useTextScale() * fontScale;
-  const hasHeaderTools = !hasSideColumn && width >= MIN_WIDTH_FOR_HEADER_TOOLS * textScale;
+  const toolPosition = useToolPosition();
   const preview = <PicturePreview itemId={itemId} />;
   const voiceSection = <VoiceSection itemId={itemId} recording={recording} />;
 
@@ -41,22 +36,27 @@ export function PictureEditorScreen({ itemId, isRecordingAll }: PictureEditorScr
     <Screen
       header={
         <>
-          <ScreenHeader>{hasHeaderTools && <PictureTools itemId={itemId} buttonClassName="px-3" />}</ScreenHeader>
+          <ScreenHeader>
+            {toolPosition === "header" && <PictureTools itemId={itemId} buttonClassName="px-3" />}
+          </ScreenHeader>
           {hasSideColumn && <View className="grow justify-center px-4">{preview}</View>}
         </>
       }
       footer={<PictureEditorFooter itemId={itemId} isRecordingAll={isRecordingAll} />}
     >
-      <EditorScrollView
-        key={itemId}
-        ref={scrollViewRef}
-
-        onLayout={onScrollViewLayout}
-      >
-        {!hasSideColumn && preview}
+      <EditorScrollView key={itemId} ref={scrollViewRef} onLayout={onScrollViewLayout}>
+        {toolPosition === "header" && preview}
+        {toolPosition === "besidePreview" && (
+          <View className="flex-row flex-wrap items-center gap-2">
+            <View className="grow-[100] basis-36">{preview}</View>
+            <View className="grow gap-2">
+              <PictureTools itemId={itemId} />
+            </View>
+          </View>
+        )}
         {/* A recording that starts by itself must be in view without scrolling. */}
         {isRecordingAll && voiceSection}
-        {!hasHeaderTools && (
+        {toolPosition === "ownRow" && (
           <ButtonRow>
             <PictureTools itemId={itemId} buttonClassName="grow" />
           </ButtonRow>

@@ -9,11 +9,21 @@ import { useWindowClass } from "@/hooks/use-window-class";
 import { useDraft, useDraftItem, useDraftPicture } from "@/store/draft";
 import { ReplaceMissingButton } from "./replace-missing-button";
 
-/** The share of the window's height that the picture may take. */
-const HEIGHT_FRACTIONS = { phone: 0.26, tablet: 0.34, sideColumn: 0.52 };
 /** Leaves room for the number on a panorama. */
 const MIN_IMAGE_SIDE = 48;
 const PLACEHOLDER_SIZE = { width: 200, height: 140 };
+
+/** Returns the fraction of the window's height that the picture may take, so that Record stays in view. */
+function useHeightFraction(): number {
+  const { hasSideColumn, isNarrow, isTablet } = useWindowClass();
+  if (hasSideColumn) {
+    return 0.52;
+  }
+  if (isTablet) {
+    return 0.34;
+  }
+  return isNarrow ? 0.2 : 0.26;
+}
 
 export function PicturePreview({ itemId }: { itemId: string }): ReactNode {
   const picture = useDraftPicture(itemId);
@@ -23,9 +33,7 @@ export function PicturePreview({ itemId }: { itemId: string }): ReactNode {
   const itemCount = useDraft((draft) => draft.items.length);
   const [missingImageUri, setMissingImageUri] = useState<string | null>(null);
   const { width: maxWidth, onLayout } = useMeasuredSize();
-  const { hasSideColumn, isTablet } = useWindowClass();
-  const deviceClass = isTablet ? "tablet" : "phone";
-  const maxHeight = useWindowDimensions().height * HEIGHT_FRACTIONS[hasSideColumn ? "sideColumn" : deviceClass];
+  const maxHeight = useWindowDimensions().height * useHeightFraction();
   const isImageMissing = missingImageUri === picture.imageUri;
   const { width, height } = isImageMissing
     ? PLACEHOLDER_SIZE

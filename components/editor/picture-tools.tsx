@@ -5,7 +5,7 @@ import { useDraftItem } from "@/store/draft";
 import { useServices } from "@/store/services";
 import { usePictureSources } from "./use-picture-sources";
 
-export function PictureTools({ itemId, buttonClassName }: { itemId: string; buttonClassName: string }): ReactNode {
+export function PictureTools({ itemId, buttonClassName }: { itemId: string; buttonClassName?: string }): ReactNode {
   const { itemMediaEditor } = useServices();
   const imageUri = useDraftItem(itemId, (item) => item.imageUri);
   const { chooseSource } = usePictureSources();

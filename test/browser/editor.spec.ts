@@ -116,6 +116,8 @@ test("plays a recording in the viewer after a reload", async ({ app, page }) => 
   await addPhotos(app, await createPhotoFiles(2));
   await app.pressButtons("Record all");
   await waitForRecordedSecond(page);
+  // On a slow machine, a shorter recording could start and end between two polls for "Playing".
+  await page.getByText(/^0:0[1-3]$/).waitFor({ state: "hidden" });
   await app.pressButtons("Done", "Save");
   await app.getButton("More: My day").waitFor();
   await app.restartApp();
@@ -137,4 +139,14 @@ test("keeps the caption and the buttons in view in the space that a keyboard lea
 
   await expect(page.getByLabel("Caption")).toBeInViewport({ ratio: 1 });
   await expect(app.getButton("Next picture")).toBeInViewport({ ratio: 1 });
+});
+
+test("shows Record without scrolling on a 320×568 phone with the largest text", async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  const story = buildStory({ items: [{ imageWidth: 1200, imageHeight: 1600 }, {}] });
+  await openStoryEditor(app, story, { settings: { fontSize: "XL" } });
+
+  await app.pressButtons("Edit picture 1");
+
+  await expect(app.getButton("Record")).toBeInViewport({ ratio: 1 });
 });
