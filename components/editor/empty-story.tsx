@@ -6,6 +6,7 @@ import { ButtonRow } from "@/components/ui/button-row";
 import { Spinner } from "@/components/ui/spinner";
 import { StatusMessage } from "@/components/ui/status-message";
 import { MIN_ITEM_COUNT } from "@/domain/story";
+import { useBlockedWrite } from "@/hooks/editor/use-blocked-write";
 import { useServices } from "@/store/services";
 import { useObservable } from "@/store/use-observable";
 import { PICTURE_SOURCES, usePictureSources } from "./use-picture-sources";
@@ -17,10 +18,11 @@ const MIN_HEIGHT_FOR_ILLUSTRATION = 760;
 /** Its buttons scroll with the content: in the footer, they would leave no room for the title above a keyboard. */
 export function EmptyStory(): ReactNode {
   const isImporting = useObservable(useServices().draftTasks.isBusy);
+  const isWriteBlocked = useBlockedWrite() !== null;
   const { openSource } = usePictureSources();
   const { height } = useWindowDimensions();
 
-  if (isImporting) {
+  if (isImporting && !isWriteBlocked) {
     return <Spinner label="Opening the first photo" />;
   }
   return (
@@ -43,6 +45,7 @@ export function EmptyStory(): ReactNode {
             variant="tinted"
             size="stacked"
             className="flex-1"
+            disabled={isWriteBlocked}
             onPress={() => openSource(value, null)}
           />
         ))}

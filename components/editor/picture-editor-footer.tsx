@@ -6,7 +6,7 @@ import { ButtonRow } from "@/components/ui/button-row";
 import { DoubleTapGuard } from "@/components/ui/double-tap-guard";
 import { findUnrecordedItem, getItemIndex } from "@/domain/draft";
 import { useDraft } from "@/store/draft";
-import { ImportProgress } from "./import-progress";
+import { PendingMediaGuard } from "./pending-media-guard";
 
 interface PictureEditorFooterProps {
   itemId: string;
@@ -29,7 +29,7 @@ export function PictureEditorFooter({ itemId, isRecordingAll }: PictureEditorFoo
   }
 
   return (
-    <ImportProgress>
+    <PendingMediaGuard>
       {/* During "Record all", a double tap would leave a picture unrecorded. */}
       <DoubleTapGuard actionId={isRecordingAll ? itemId : "paging"}>
         <ButtonRow>
@@ -52,6 +52,6 @@ export function PictureEditorFooter({ itemId, isRecordingAll }: PictureEditorFoo
           )}
         </ButtonRow>
       </DoubleTapGuard>
-    </ImportProgress>
+    </PendingMediaGuard>
   );
 }

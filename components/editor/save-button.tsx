@@ -8,14 +8,14 @@ import { useToast } from "@/store/toast";
 
 /** Saving closes the draft, upon which EditorExitGuard leaves the screen. */
 export function SaveButton({ disabled }: { disabled: boolean }): ReactNode {
-  const { draftTasks, storyEditor } = useServices();
+  const { draftTasks, storyEditor, writeRetrier } = useServices();
   const { dismissToast } = useToast();
   const runWithErrorToast = useErrorToast();
 
   async function saveStory(): Promise<void> {
     Keyboard.dismiss();
-    // The last recording may still be on its way into the draft. If it fails, the editor stays open with its toast.
-    if (await draftTasks.waitForTasks()) {
+    // The last recording may not be stored yet. If it cannot be stored, the editor stays open.
+    if (await Promise.race([draftTasks.waitForTasks(), writeRetrier.waitForBlockedWrite().then(() => false)])) {
       dismissToast(DRAFT_WRITE_FAILURE_MESSAGE);
       await runWithErrorToast("The story was not saved.", storyEditor.saveDraft);
     }

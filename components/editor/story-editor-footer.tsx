@@ -5,9 +5,9 @@ import { describeSaveRequirement } from "@/domain/draft";
 import { MAX_ITEM_COUNT } from "@/domain/story";
 import { useDraft } from "@/store/draft";
 import { FooterHint } from "./footer-hint";
-import { ImportProgress } from "./import-progress";
+import { PendingMediaGuard } from "./pending-media-guard";
 import { SaveButton } from "./save-button";
-import { ITEM_LIMIT_MESSAGE } from "./use-photo-import";
+import { ITEM_LIMIT_MESSAGE } from "@/hooks/editor/use-photo-import";
 import { usePictureSources } from "./use-picture-sources";
 
 export function StoryEditorFooter({ onAddPicture }: { onAddPicture: () => void }): ReactNode {
@@ -22,7 +22,7 @@ export function StoryEditorFooter({ onAddPicture }: { onAddPicture: () => void }
   }
 
   return (
-    <ImportProgress>
+    <PendingMediaGuard>
       {isFull && <FooterHint text={ITEM_LIMIT_MESSAGE} />}
       {saveRequirement !== null && <FooterHint text={saveRequirement} />}
       <ButtonRow>
@@ -38,6 +38,6 @@ export function StoryEditorFooter({ onAddPicture }: { onAddPicture: () => void }
         )}
         <SaveButton disabled={saveRequirement !== null} />
       </ButtonRow>
-    </ImportProgress>
+    </PendingMediaGuard>
   );
 }

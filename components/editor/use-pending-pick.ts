@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent } from "react";
 import { useEditorEntry } from "@/components/story/use-editor-entry";
 import { useErrorToast } from "@/hooks/use-error-toast";
 import { useServices } from "@/store/services";
-import { usePhotoImport } from "./use-photo-import";
+import { usePhotoImport } from "@/hooks/editor/use-photo-import";
 
 /** When Android ended the app while the camera or the gallery was open, returns to the editor with the new photos. */
 export function usePendingPick(): void {

@@ -8,7 +8,7 @@ import { useErrorToast } from "@/hooks/use-error-toast";
 import { useServices } from "@/store/services";
 import { useToast } from "@/store/toast";
 import { SourceDeniedDialog } from "./source-denied-dialog";
-import { usePhotoImport } from "./use-photo-import";
+import { usePhotoImport } from "@/hooks/editor/use-photo-import";
 
 type PictureSource = PickRequest["source"] | "symbol";
 

@@ -8,6 +8,7 @@ import { DoubleTapGuard } from "@/components/ui/double-tap-guard";
 import { PermissionNotice } from "@/components/ui/permission-notice";
 import { Section } from "@/components/ui/section";
 import type { ItemRecording } from "@/hooks/editor/use-item-recording";
+import { useBlockedWrite } from "@/hooks/editor/use-blocked-write";
 import { useDraftItem } from "@/store/draft";
 import { DeleteRecordingButton } from "./delete-recording-button";
 import { PlayRecordingButton } from "./play-recording-button";
@@ -16,6 +17,8 @@ import { RecordingStatus } from "./recording-status";
 export function VoiceSection({ itemId, recording }: { itemId: string; recording: ItemRecording }): ReactNode {
   const { isRecording, isMicrophoneDenied, startRecording, stopRecording } = recording;
   const audioUri = useDraftItem(itemId, (item) => item.audioUri);
+  // A retry of the blocked recording would overwrite a newer one.
+  const isWriteBlocked = useBlockedWrite() !== null;
   // The second tap of a double tap on Stop would land on Record, and replace what was just said.
   const [wasStopPressed, setWasStopPressed] = useState(false);
 
@@ -55,7 +58,7 @@ export function VoiceSection({ itemId, recording }: { itemId: string; recording:
                 icon="microphone"
                 variant={audioUri === null ? "tinted" : "subtle"}
                 className="grow"
-                disabled={isMicrophoneDenied}
+                disabled={isMicrophoneDenied || isWriteBlocked}
                 onPress={startRecording}
               />
             </ButtonRow>

@@ -1,7 +1,6 @@
 import { useEffect, useEffectEvent } from "react";
 import { Keyboard } from "react-native";
 import { useServices } from "@/store/services";
-import { useErrorToast } from "@/hooks/use-error-toast";
 import { useRecording } from "@/hooks/use-recording";
 
 export interface ItemRecording {
@@ -16,13 +15,10 @@ export interface ItemRecording {
 export function useItemRecording(itemId: string, startsAutomatically: boolean): ItemRecording {
   const { itemMediaEditor } = useServices();
   const { isRecording, isMicrophoneDenied, recordAudio, stopRecording } = useRecording();
-  const runWithErrorToast = useErrorToast();
 
   async function startRecording(): Promise<void> {
     Keyboard.dismiss();
-    await runWithErrorToast("The recording was not kept.", () =>
-      itemMediaEditor.attachRecording(itemId, recordAudio()),
-    );
+    await itemMediaEditor.attachRecording(itemId, recordAudio());
   }
 
   const startAutomaticRecording = useEffectEvent(() => {

@@ -3,6 +3,7 @@ import { createDraftTasks, type DraftTasks } from "./draft-tasks";
 import { createItemMediaEditor, type ItemMediaEditor } from "./item-media-editor";
 import { createPhotoBatchImporter, type PhotoBatchImporter } from "./photo-batch-importer";
 import { createPhotoPicker, type PhotoPicker } from "./photo-picker";
+import { createWriteRetrier, type WriteRetrier } from "./write-retrier";
 import type { PictureImporter } from "@/services/picture-importer";
 import type { StorageServices } from "@/services/storage-services";
 
@@ -12,6 +13,7 @@ export interface EditorServices {
   itemMediaEditor: ItemMediaEditor;
   photoBatchImporter: PhotoBatchImporter;
   photoPicker: PhotoPicker;
+  writeRetrier: WriteRetrier;
 }
 
 export function createEditorServices(
@@ -20,12 +22,14 @@ export function createEditorServices(
   pictureImporter: PictureImporter,
 ): EditorServices {
   const { fileStore, imagePicker } = platform;
-  const { mediaStore } = storageServices;
+  const { draftRepository, mediaStore } = storageServices;
   const draftTasks = createDraftTasks(storageServices);
+  const writeRetrier = createWriteRetrier(draftRepository.draft);
   return {
     draftTasks,
-    itemMediaEditor: createItemMediaEditor({ draftTasks, fileStore, mediaStore, pictureImporter }),
-    photoBatchImporter: createPhotoBatchImporter(platform, pictureImporter, draftTasks),
+    writeRetrier,
+    itemMediaEditor: createItemMediaEditor({ draftTasks, fileStore, mediaStore, pictureImporter, writeRetrier }),
+    photoBatchImporter: createPhotoBatchImporter({ draftTasks, pictureImporter, platform, writeRetrier }),
     photoPicker: createPhotoPicker(imagePicker, storageServices),
   };
 }

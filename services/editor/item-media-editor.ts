@@ -2,7 +2,8 @@ import { getItemIndex, updateItem } from "@/domain/draft";
 import type { FileStore } from "@/platform/file-store";
 import { getFileExtension } from "@/utils/get-file-extension";
 import { ignoreError } from "@/utils/ignore-error";
-import type { DraftTasks } from "./draft-tasks";
+import type { DraftTasks, DraftTaskScope } from "./draft-tasks";
+import type { WriteRetrier } from "./write-retrier";
 import type { MediaStore } from "@/services/media-store";
 import type { PictureImporter } from "@/services/picture-importer";
 
@@ -10,7 +11,10 @@ import type { PictureImporter } from "@/services/picture-importer";
 export interface ItemMediaEditor {
   /** Turns the item's picture, whose media URI is `imageUri`, 90 degrees clockwise. */
   rotatePicture(itemId: string, imageUri: string): Promise<void>;
-  /** Call it when the recording starts, so that Save waits for its end. A null result keeps the earlier recording. */
+  /**
+   * Call it when the recording starts, so that Save waits for its end. The item keeps its earlier recording when
+   * `recording` resolves with null or the user gives up a blocked write.
+   */
   attachRecording(itemId: string, recording: Promise<{ fileUri: string; durationMs: number } | null>): Promise<void>;
 }
 
@@ -19,17 +23,21 @@ interface ItemMediaEditorDependencies {
   fileStore: FileStore;
   mediaStore: MediaStore;
   pictureImporter: PictureImporter;
+  writeRetrier: WriteRetrier;
 }
 
 export function createItemMediaEditor(dependencies: ItemMediaEditorDependencies): ItemMediaEditor {
-  const { draftTasks, fileStore, mediaStore, pictureImporter } = dependencies;
+  const { draftTasks, fileStore, mediaStore, pictureImporter, writeRetrier } = dependencies;
 
-  async function storeAudio(fileUri: string): Promise<string> {
+  /** Returns the media URI, or null after a blocked write was given up. */
+  async function storeAudio(fileUri: string, scope: DraftTaskScope): Promise<string | null> {
     try {
-      return await mediaStore.addFile(fileUri, getFileExtension(fileUri));
-    } catch (error) {
+      return await writeRetrier.runWrite(scope, { kind: "recording", count: 1 }, () =>
+        mediaStore.addFile(fileUri, getFileExtension(fileUri)),
+      );
+    } catch {
       await fileStore.deleteFile(fileUri).catch(ignoreError);
-      throw error;
+      return null;
     }
   }
 
@@ -43,14 +51,16 @@ export function createItemMediaEditor(dependencies: ItemMediaEditorDependencies)
         });
       }),
     attachRecording: (itemId, recording) =>
-      draftTasks.runTask(async ({ attachMedia }) => {
+      draftTasks.runTask(async (scope) => {
         const audio = await recording;
         if (audio === null) {
           return;
         }
-        const audioUri = await storeAudio(audio.fileUri);
-        const audioDurationMs = Math.round(audio.durationMs);
-        await attachMedia(audioUri, (draft) => updateItem(draft, itemId, { audioUri, audioDurationMs }));
+        const audioUri = await storeAudio(audio.fileUri, scope);
+        if (audioUri !== null) {
+          const audioDurationMs = Math.round(audio.durationMs);
+          await scope.attachMedia(audioUri, (draft) => updateItem(draft, itemId, { audioUri, audioDurationMs }));
+        }
       }),
   };
 }

@@ -5,6 +5,7 @@ import type { PickedImage } from "@/platform/image-picker";
 import { createObservable, type Observable } from "@/utils/observable";
 import { createTaskQueue } from "@/utils/task-queue";
 import type { DraftTasks, DraftTaskScope } from "./draft-tasks";
+import type { WriteRetrier } from "./write-retrier";
 import type { PictureImporter } from "@/services/picture-importer";
 import { StorageWriteError } from "@/services/storage-write-error";
 
@@ -23,8 +24,6 @@ interface BatchProgress {
 interface PhotoBatch {
   request: PickRequest;
   images: readonly PickedImage[];
-  /** Called when storage fails. The originals are kept until it resolves, because a camera photo has no other copy. */
-  confirmRetry(remainingCount: number): Promise<boolean>;
 }
 
 export interface PhotoBatchImporter {
@@ -34,11 +33,16 @@ export interface PhotoBatchImporter {
   importBatch(batch: PhotoBatch): Promise<SkippedPhotoCounts>;
 }
 
-export function createPhotoBatchImporter(
-  { cryptoProvider, fileStore }: AppPlatform,
-  pictureImporter: PictureImporter,
-  draftTasks: DraftTasks,
-): PhotoBatchImporter {
+interface PhotoBatchImporterDependencies {
+  draftTasks: DraftTasks;
+  pictureImporter: PictureImporter;
+  platform: AppPlatform;
+  writeRetrier: WriteRetrier;
+}
+
+export function createPhotoBatchImporter(dependencies: PhotoBatchImporterDependencies): PhotoBatchImporter {
+  const { draftTasks, pictureImporter, platform, writeRetrier } = dependencies;
+  const { cryptoProvider, fileStore } = platform;
   const progress = createObservable<BatchProgress | null>(null);
   // A photo is decoded at full size, so only one is imported at a time.
   const enqueueTask = createTaskQueue();
@@ -59,27 +63,28 @@ export function createPhotoBatchImporter(
     const draft = scope.getDraft();
     const images = sortByCaptureTime(batch.images.slice(0, draft === null ? 0 : getPickLimit(draft, batch.request)));
     let undecodableCount = 0;
-    let index = 0;
+    let unstoredCount = 0;
 
-    while (index < images.length && scope.getDraft() !== null) {
+    for (let index = 0; index < images.length && scope.getDraft() !== null; index += 1) {
+      const remainingCount = images.length - index;
       progress.setValue({ completedCount: index, totalCount: images.length });
       try {
-        await importImage(images[index].uri, batch.request, scope);
-        index += 1;
+        await writeRetrier.runWrite(scope, { kind: "photo", count: remainingCount }, () =>
+          importImage(images[index].uri, batch.request, scope),
+        );
       } catch (error) {
-        if (!(error instanceof StorageWriteError)) {
-          undecodableCount += 1;
-          index += 1;
-        } else if (scope.getDraft() === null || !(await batch.confirmRetry(images.length - index))) {
+        if (error instanceof StorageWriteError) {
+          unstoredCount = remainingCount;
           break;
         }
+        undecodableCount += 1;
       }
     }
 
     if (scope.getDraft() === null) {
       return { undecodableCount: 0, excessCount: 0, unstoredCount: 0 };
     }
-    return { undecodableCount, excessCount: batch.images.length - images.length, unstoredCount: images.length - index };
+    return { undecodableCount, excessCount: batch.images.length - images.length, unstoredCount };
   }
 
   async function runBatch(batch: PhotoBatch, scope: DraftTaskScope): Promise<SkippedPhotoCounts> {

@@ -1,4 +1,5 @@
 import { screen, within } from "@testing-library/react-native";
+import { DOUBLE_TAP_INTERVAL_MS } from "@/components/ui/double-tap-guard";
 import { storySchema } from "@/domain/story";
 import { decodeRecord } from "@/services/record-codec";
 import { parseImageBytes } from "@/test/fakes/image-codec";
@@ -50,6 +51,17 @@ export async function recordFor(user, durationMs) {
   await advanceTime(durationMs);
 }
 
+export async function abandonBlockedWrite(user) {
+  await advanceTime(DOUBLE_TAP_INTERVAL_MS);
+  await pressButtons(user, "Leave out");
+}
+
+/** Makes every move into the media directory fail. Returns the function that ends the failures. */
+export function failFileMoves({ fileStore }) {
+  const moveSpy = jest.spyOn(fileStore, "moveFile").mockRejectedValue(new Error("No space left on device"));
+  return () => moveSpy.mockRestore();
+}
+
 /** Lists the captions in the story editor, which must have the form "Step N". */
 export function listRowCaptions() {
   return screen.getAllByTestId("picture-row").map((row) => within(row).getByText(/^Step/).props.children);
@@ -67,10 +79,13 @@ export function readMedia({ fileStore }, mediaUri) {
   return fileStore.readFile(fileStore.documentDirectoryUri + mediaUri);
 }
 
-/** Lists the names (see createImageBytes) of the saved story's photos. */
+/** Returns the name (see createImageBytes) of the item's picture. */
+export async function readImageName(platform, item) {
+  return parseImageBytes(await readMedia(platform, item.imageUri)).name;
+}
+
 export function listSavedPhotoNames(platform) {
-  const { items } = readSavedStory(platform);
-  return Promise.all(items.map(async (item) => parseImageBytes(await readMedia(platform, item.imageUri)).name));
+  return Promise.all(readSavedStory(platform).items.map((item) => readImageName(platform, item)));
 }
 
 export function listCacheFileNames({ fileStore }) {

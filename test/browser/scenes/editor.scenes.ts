@@ -29,6 +29,14 @@ async function denyPermissions(context) {
   await context.grantPermissions([]);
 }
 
+/** Runs in the page. The recorder can still write its cache file. */
+function failMediaWrites() {
+  const putResponse = Cache.prototype.put;
+  Cache.prototype.put = function (uri, response) {
+    return uri.includes("/documents/") ? Promise.reject(new Error("No space")) : putResponse.call(this, uri, response);
+  };
+}
+
 /** Declares a scene that pressing `buttonNames` in the editor of `story` brings on screen. */
 function defineEditorScene(name, story, ...buttonNames) {
   defineScene(name, async ({ app }) => {
@@ -65,11 +73,11 @@ defineScene("editor-camera-denied", async ({ app, page, context }) => {
   await page.getByRole("dialog").waitFor();
 });
 
-defineScene("editor-pick-storage-full", async ({ app, page }) => {
+defineScene("editor-pick-storage-full", async ({ app }) => {
   await openNewStory(app);
   await app.fillStorage();
   await app.chooseFiles("Gallery", await createPhotoFiles(2));
-  await page.getByRole("dialog").waitFor();
+  await app.getButton("Try again").waitFor();
 });
 
 defineScene("editor-save-storage-full", async ({ app, page }) => {
@@ -137,4 +145,13 @@ defineScene("picture-editor-storage-full", async ({ app, page }) => {
   await waitForRecordedSecond(page);
   await app.pressButtons("Stop");
   await page.getByRole("alert").waitFor();
+});
+
+defineScene("picture-editor-recording-unstored", async ({ app, page }) => {
+  await openStoryEditor(app, buildLunchStory());
+  await page.evaluate(failMediaWrites);
+  await app.pressButtons("Edit picture 2", "Record");
+  await waitForRecordedSecond(page);
+  await app.pressButtons("Stop");
+  await app.getButton("Try again").waitFor();
 });

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { UNDECODABLE_IMAGE_BYTES } from "@/test/fakes/image-codec";
 import {
+  abandonBlockedWrite,
   choosePicture,
   delayMethod,
   listCacheFileNames,
@@ -163,12 +164,34 @@ describe("full storage", () => {
     expect(countRows()).toBe(1);
   });
 
+  test("keeps the remaining photos when it occurs while another dialog is open", async () => {
+    const { user, platform } = await renderRunningImport();
+    await pressButtons(user, "Back");
+    platform.storageFaults.isStorageFull = true;
+    await advanceTime(DECODE_DURATION_MS);
+    platform.storageFaults.isStorageFull = false;
+
+    await pressButtons(user, "Keep editing", "Try again");
+    await advanceTime(3 * DECODE_DURATION_MS);
+
+    expect(countRows()).toBe(3);
+  });
+
+  test("deletes the unstored originals on Discard", async () => {
+    const { user, platform } = await renderNewStory();
+    platform.storageFaults.isStorageFull = true;
+
+    await pressButtons(user, "Camera", "Back", "Discard");
+
+    expect(await listCacheFileNames(platform)).toEqual([]);
+  });
+
   test("keeps the story's pictures when the user leaves the new photos out", async () => {
     const { user, platform } = await renderNewStory([{}, {}]);
     platform.storageFaults.isStorageFull = true;
     await choosePicture(user, "Add picture", "Gallery");
 
-    await pressButtons(user, "Leave them out");
+    await abandonBlockedWrite(user);
 
     expect(screen.getByRole("alert")).toHaveTextContent(/2 photos were not added.*storage may be full/);
     expect(countRows()).toBe(2);

@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { readMedia, readSavedStory, renderStoryEditor } from "@/test/support/editor";
+import { failFileMoves, readMedia, readSavedStory, renderStoryEditor } from "@/test/support/editor";
 import { advanceTime, getButton, pressButtons, renderApp } from "@/test/support/render-app";
 import { buildRecording } from "@/test/support/stories";
 
@@ -62,6 +62,18 @@ test("carries on with the next picture after Stop", async () => {
   await recordPictures(user, "Stop", "Next picture");
 
   expect(platform.audioRecorder.isRecording).toBe(true);
+});
+
+test("stores every recording that did not fit with one Try again", async () => {
+  const { user, platform } = await renderStoryEditor({ itemCount: 2 });
+  const restoreFileMoves = failFileMoves(platform);
+  await pressButtons(user, "Record all");
+  await recordPictures(user, "Next picture", "Stop");
+  restoreFileMoves();
+
+  await pressButtons(user, "Try again", "Done", "Save");
+
+  expect(readSavedStory(platform).items).toMatchObject(Array(2).fill({ audioUri: expect.any(String) }));
 });
 
 test("asks for a refused microphone only once", async () => {

@@ -1,7 +1,9 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 import {
+  abandonBlockedWrite,
   delayMethod,
+  failFileMoves,
   listCacheFileNames,
   readMedia,
   readSavedStory,
@@ -12,10 +14,6 @@ import {
 import { advanceTime, getButton, pressButtons } from "@/test/support/render-app";
 import { listStoredMediaUris } from "@/test/support/storage";
 import { buildRecording } from "@/test/support/stories";
-
-function failFileMoves({ fileStore }) {
-  jest.spyOn(fileStore, "moveFile").mockRejectedValue(new Error("No space left on device"));
-}
 
 describe("acceptance check 11: microphone refused", () => {
   async function renderRefusal(firstItem) {
@@ -194,38 +192,53 @@ describe("failures", () => {
     expect(platform.audioRecorder.isRecording).toBe(false);
     expect(screen.getByText("0:07")).toBeOnTheScreen();
   });
+});
 
-  test("reports a recording that cannot be stored and leaves no file", async () => {
-    const { user, platform } = await renderPictureEditor();
-    await recordFor(user, 2000);
-    failFileMoves(platform);
+describe("a recording that does not fit into storage", () => {
+  async function renderRunningRecording() {
+    const app = await renderPictureEditor(buildRecording(7000));
+    const restoreFileMoves = failFileMoves(app.platform);
+    await recordFor(app.user, 2000);
+    return { ...app, restoreFileMoves };
+  }
 
+  test("is kept until there is space for it", async () => {
+    const { user, platform, restoreFileMoves } = await renderRunningRecording();
+    await pressButtons(user, "Done", "Try again");
+    restoreFileMoves();
+
+    await pressButtons(user, "Try again", "Save");
+
+    const { audioUri } = readSavedStory(platform).items[0];
+    expect(await readMedia(platform, audioUri)).toEqual(platform.audioRecorder.recordings[0]);
+  });
+
+  test("leaves the earlier recording and no file when the user leaves it out", async () => {
+    const { user, platform } = await renderRunningRecording();
     await pressButtons(user, "Stop");
 
-    expect(screen.getByRole("alert")).toHaveTextContent(/recording was not kept/);
+    await abandonBlockedWrite(user);
+
+    expect(screen.getByText("0:07")).toBeOnTheScreen();
     expect(await listCacheFileNames(platform)).toEqual([]);
   });
 
-  test("still shows the report of a lost recording after Save", async () => {
-    const { user, platform } = await renderPictureEditor();
-    await recordFor(user, 2000);
-    failFileMoves(platform);
+  test("is not left out by a double tap on Done", async () => {
+    const { user } = await renderRunningRecording();
 
-    await pressButtons(user, "Done", "Save");
+    await pressButtons(user, "Done", "Leave out");
 
-    expect(screen.getByRole("alert")).toHaveTextContent(/recording was not kept/);
+    expect(screen.getByText("1 recording did not fit")).toBeOnTheScreen();
   });
 
-  test("stays in the editor when the recording that Save waits for fails", async () => {
-    const { user, platform } = await renderPictureEditor();
-    failFileMoves(platform);
+  test("cancels the Save that waits for it", async () => {
+    const { user, platform } = await renderRunningRecording();
     delayMethod(platform.fileStore, "moveFile", 5000);
-    await recordFor(user, 2000);
-
     await pressButtons(user, "Done", "Save");
     await advanceTime(5000);
 
+    await abandonBlockedWrite(user);
+
     expect(screen).toHavePathname("/editor");
-    expect(screen.getByRole("alert")).toHaveTextContent(/recording was not kept/);
   });
 });

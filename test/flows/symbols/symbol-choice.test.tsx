@@ -1,20 +1,11 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { parseImageBytes } from "@/test/fakes/image-codec";
+import { readImageName, readSavedStory } from "@/test/support/editor";
 import { advanceTime, getButton, pressButtons, renderApp } from "@/test/support/render-app";
 import { launchServices, listStoredMediaUris } from "@/test/support/storage";
 import { deleteSymbolSet, openSymbolBrowser, pressButtonsSlowly, typeQuery } from "@/test/support/symbol-browser";
 
 async function readDraftItems(platform) {
   return (await launchServices(platform)).draftRepository.draft.getValue().items;
-}
-
-async function readSavedItems(platform) {
-  const stories = (await launchServices(platform)).storyRepository.stories.getValue();
-  return stories.find((story) => !story.isBuiltIn).items;
-}
-
-async function readImageName({ fileStore }, item) {
-  return parseImageBytes(await fileStore.readFile(fileStore.documentDirectoryUri + item.imageUri)).name;
 }
 
 async function writeCaption(user, pictureNumber, caption) {
@@ -42,7 +33,7 @@ describe("acceptance check 4: create a story", () => {
     expect(getButton("More: Café")).toBeOnTheScreen();
     // The other story with 3 pictures is built in.
     expect(screen.getAllByText("3 pictures")).toHaveLength(2);
-    expect(await readSavedItems(platform)).toMatchObject([
+    expect(readSavedStory(platform).items).toMatchObject([
       { source: "camera", caption: "We took the bus." },
       { source: "gallery", caption: "We found a table." },
       { source: "symbol", caption: "I had a coffee.", targetWord: "coffee" },
@@ -127,7 +118,7 @@ describe("tapping a symbol", () => {
     await pressButtons(user, /^Sunday/);
 
     expect(screen.getByText("tea")).toBeOnTheScreen();
-    expect(await readImageName(platform, (await readSavedItems(platform))[0])).toBe("arasaac tea");
+    expect(await readImageName(platform, readSavedStory(platform).items[0])).toBe("arasaac tea");
   });
 });
 

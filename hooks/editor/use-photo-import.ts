@@ -1,4 +1,3 @@
-import { useOverlay } from "@/components/ui/overlay-provider";
 import type { PickRequest } from "@/domain/draft";
 import { MAX_ITEM_COUNT } from "@/domain/story";
 import { STORAGE_FULL_ADVICE } from "@/hooks/use-error-toast";
@@ -7,7 +6,6 @@ import type { SkippedPhotoCounts } from "@/services/editor/photo-batch-importer"
 import { useServices } from "@/store/services";
 import { useToast } from "@/store/toast";
 import { formatCount } from "@/utils/format-count";
-import { ImportRetryDialog } from "./import-retry-dialog";
 
 export const ITEM_LIMIT_MESSAGE = `A story holds up to ${MAX_ITEM_COUNT} pictures.`;
 
@@ -24,18 +22,10 @@ function listSkipMessages({ undecodableCount, excessCount, unstoredCount }: Skip
 /** Returns the function that adds picked photos to the draft and reports those that it could not add. */
 export function usePhotoImport(): (request: PickRequest, images: readonly PickedImage[]) => Promise<void> {
   const { photoBatchImporter } = useServices();
-  const showOverlay = useOverlay();
   const { showToast } = useToast();
 
-  async function confirmRetry(remainingCount: number): Promise<boolean> {
-    const shouldRetry = await showOverlay<boolean>((close) => (
-      <ImportRetryDialog photoCount={remainingCount} onClose={close} />
-    ));
-    return shouldRetry === true;
-  }
-
   return async (request, images) => {
-    const messages = listSkipMessages(await photoBatchImporter.importBatch({ request, images, confirmRetry }));
+    const messages = listSkipMessages(await photoBatchImporter.importBatch({ request, images }));
     if (messages.length > 0) {
       showToast({ tone: "error", message: messages.join(" ") });
     }
