@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from "react";
 import { AppText } from "@/components/ui/app-text";
 import { ScreenHeader } from "@/components/ui/screen-header";
-import { RECOVERY_CHALLENGE, RECOVERY_CODE } from "@/domain/supporter-lock";
+import { RECOVERY_CHALLENGE, RECOVERY_CODE, RECOVERY_MESSAGE } from "@/domain/supporter-lock";
 import { useSettingsUpdate } from "@/hooks/settings/use-settings-update";
 import { useToast } from "@/store/toast";
 import { CodeEntryScreen } from "./code-entry-screen";
@@ -22,7 +22,7 @@ export function CodeRecoveryScreen({ onBack, onUnlock }: CodeRecoveryScreenProps
       setErrorMessage("Start with the last digit.");
       return;
     }
-    showToast({ tone: "info", message: "The supporter lock is off. You can set a new code in Settings." });
+    showToast({ tone: "info", message: RECOVERY_MESSAGE });
     updateSettings({ supporterCode: null });
     onUnlock();
   }

@@ -1,5 +1,6 @@
 import { useState } from "react";
-import { isRepeatedDigitCode } from "@/domain/supporter-lock";
+import { isRepeatedDigitCode, RECOVERY_MESSAGE } from "@/domain/supporter-lock";
+import { useToast } from "@/store/toast";
 import { useSettingsUpdate } from "./use-settings-update";
 
 interface CodeSetup {
@@ -12,11 +13,13 @@ interface CodeSetup {
 /** Stores a supporter code once it has been entered twice, then calls `onComplete`. */
 export function useCodeSetup(onComplete: () => void): CodeSetup {
   const updateSettings = useSettingsUpdate();
+  const { dismissToast } = useToast();
   const [firstCode, setFirstCode] = useState<string | null>(null);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
   function submitCode(code: string): void {
     if (code === firstCode) {
+      dismissToast(RECOVERY_MESSAGE);
       updateSettings({ supporterCode: code });
       onComplete();
     } else if (firstCode !== null) {

@@ -196,6 +196,16 @@ describe("a forgotten code", () => {
     expect(getButton("Lunch")).toBeOnTheScreen();
   });
 
+  test("leaves no message that the lock is off once a new code is set", async () => {
+    const { user } = await renderLockedApp();
+    await pressButtons(user, "Settings", "Forgot code");
+    await pressButtons(user, ...listShownDigits().reverse());
+
+    await pressButtons(user, "Supporter lock", "Set a code", ...CODE, ...CODE);
+
+    expect(screen.queryByText(/lock is off/)).not.toBeOnTheScreen();
+  });
+
   test("can still be entered after the system's Back", async () => {
     const { user } = await renderLockedApp();
     await pressButtons(user, "Settings", "Forgot code");
