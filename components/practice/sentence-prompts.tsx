@@ -5,24 +5,9 @@ import { Icon } from "@/components/ui/icon";
 import { useWindowClass } from "@/hooks/use-window-class";
 import { PromptButton } from "./prompt-button";
 
-/** A row that does not fit wraps between its pairs, which leaves no button alone on a line. */
 const PROMPT_ROWS = [
-  {
-    label: "Sentence starters",
-    variant: "tinted",
-    pairs: [
-      ["First", "Then"],
-      ["Last", "Because"],
-    ],
-  },
-  {
-    label: "Questions",
-    variant: "secondary",
-    pairs: [
-      ["Who?", "Doing what?"],
-      ["Where?", "Why?"],
-    ],
-  },
+  { label: "Sentence starters", variant: "tinted", texts: ["First", "Then", "Last", "Because"] },
+  { label: "Questions", variant: "secondary", texts: ["Who?", "Doing what?", "Where?", "Why?"] },
 ] as const;
 
 /** Speakable words that help the user build a longer sentence. */
@@ -39,13 +24,10 @@ export function SentencePrompts({ disabled }: { disabled: boolean }): ReactNode 
           </AppText>
         </View>
       )}
-      {PROMPT_ROWS.map(({ label, variant, pairs }) => (
+      {PROMPT_ROWS.map(({ label, variant, texts }) => (
         <View key={label} role="group" aria-label={label} className="flex-row flex-wrap gap-1.5">
-          {pairs.map(([firstText, secondText]) => (
-            <View key={firstText} className="max-w-full grow flex-row gap-1.5">
-              <PromptButton text={firstText} variant={variant} disabled={disabled} />
-              <PromptButton text={secondText} variant={variant} disabled={disabled} />
-            </View>
+          {texts.map((text) => (
+            <PromptButton key={text} text={text} variant={variant} disabled={disabled} />
           ))}
         </View>
       ))}
