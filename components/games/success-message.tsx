@@ -9,31 +9,26 @@ import { SpringInView } from "./spring-in-view";
 
 export function SuccessMessage({ message }: { message: string }): ReactNode {
   const { isNarrow, hasSideColumn } = useWindowClass();
+  const isCompact = isNarrow || hasSideColumn;
   useAnnouncement(`Well done. ${message}`);
 
   return (
-    <View
-      className={mergeClassNames(
-        "items-center gap-2 px-4 pt-5 pb-3",
-        isNarrow && "flex-row gap-3 pt-1 pb-1",
-        hasSideColumn && "grow justify-center pt-0 pb-0",
-      )}
-    >
+    <View className={mergeClassNames("items-center px-4", isCompact ? "flex-row gap-3 pb-1" : "gap-2 pb-2")}>
       <SpringInView motion="success">
         <View
           className={mergeClassNames(
             "items-center justify-center rounded-full bg-correct",
-            isNarrow ? "size-16" : "size-23",
+            isCompact ? "size-16" : "size-20",
           )}
         >
-          <Icon name="check" size={isNarrow ? 38 : 54} color="on-accent" />
+          <Icon name="check" size={isCompact ? 38 : 48} color="on-accent" />
         </View>
       </SpringInView>
-      <View className={isNarrow ? "flex-1" : "items-center"}>
-        <AppText role="heading" variant={isNarrow ? "heading" : "title"}>
+      <View className={isCompact ? "flex-1" : "items-center"}>
+        <AppText role="heading" variant={isCompact ? "heading" : "title"}>
           Well done
         </AppText>
-        <AppText variant={isNarrow ? "detail" : "body"} color="muted" className={isNarrow ? "" : "text-center"}>
+        <AppText variant={isCompact ? "detail" : "body"} color="muted" className={isCompact ? "" : "text-center"}>
           {message}
         </AppText>
       </View>

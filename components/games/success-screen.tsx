@@ -4,6 +4,7 @@ import { Button } from "@/components/ui/button";
 import { ButtonRow } from "@/components/ui/button-row";
 import { DoubleTapGuard } from "@/components/ui/double-tap-guard";
 import { Screen } from "@/components/ui/screen";
+import { ScreenHeader } from "@/components/ui/screen-header";
 import type { ItemContent } from "@/domain/story";
 import { useWindowClass } from "@/hooks/use-window-class";
 import { StorySequenceGrid } from "./story-sequence-grid";
@@ -24,10 +25,24 @@ export function SuccessScreen({ message, storyId, items, onPlayAgain }: SuccessS
 
   return (
     <Screen
-      header={<SuccessMessage message={message} />}
+      header={
+        <>
+          <ScreenHeader />
+          <SuccessMessage message={message} />
+        </>
+      }
       footer={
         <>
-          <Button label="Play again" icon="repeat" variant="primary" filtersRepeatedTaps onPress={onPlayAgain} />
+          <DoubleTapGuard actionId="playAgain" guardsOnMount>
+            <Button
+              label="Play again"
+              icon="repeat"
+              variant="primary"
+              size="main"
+              filtersRepeatedTaps
+              onPress={onPlayAgain}
+            />
+          </DoubleTapGuard>
           <DoubleTapGuard actionId="leave" guardsOnMount>
             <ButtonRow>
               <Button

@@ -8,7 +8,7 @@ import { mergeClassNames } from "@/utils/merge-class-names";
 
 export type TileTone = "primary" | "correct" | "destructive" | "warning" | "neutral";
 
-const getBadgeClassName = cva("max-w-full flex-row items-center rounded-full p-0.75", {
+const getBadgeClassName = cva("max-w-full flex-row items-center rounded-full", {
   variants: {
     tone: {
       primary: "bg-primary",
@@ -17,6 +17,7 @@ const getBadgeClassName = cva("max-w-full flex-row items-center rounded-full p-0
       warning: "bg-warning",
       neutral: "bg-muted",
     },
+    isCompact: { true: "gap-0.5 pr-1.5 pl-0.75", false: "gap-1 py-0.75 pr-2.5 pl-1.5" },
   },
 });
 
@@ -26,41 +27,29 @@ export interface TileBadgeProps {
   tone: TileTone;
 }
 
-interface BadgePlacementProps {
-  /** Whether the badge extends over the tile's outline, where it hides less of a small picture. */
-  overlapsOutline: boolean;
-  isIconOnly: boolean;
+interface BadgeSizeProps {
+  /** A compact badge is smaller and extends over the tile's outline, so that it hides less of a small picture. */
+  isCompact: boolean;
 }
 
-/** An icon and a word in the bottom right corner of a picture. The tile's accessible name repeats the word. */
-export function TileBadge({
-  icon,
-  label,
-  tone,
-  overlapsOutline,
-  isIconOnly,
-}: TileBadgeProps & BadgePlacementProps): ReactNode {
+/** An icon and a word in the bottom right corner of a picture. The tile's accessible name or state repeats the word. */
+export function TileBadge({ icon, label, tone, isCompact }: TileBadgeProps & BadgeSizeProps): ReactNode {
   return (
     <View
       aria-hidden
-      className={mergeClassNames(
-        "absolute items-end",
-        overlapsOutline ? "-right-1 -bottom-1 -left-1.5" : "inset-x-1 bottom-1",
-      )}
+      className={mergeClassNames("absolute items-end", isCompact ? "-right-1 -bottom-1 -left-2" : "inset-x-1 bottom-1")}
     >
-      <View className={getBadgeClassName({ tone })}>
-        <Icon name={icon} size={18} color="on-accent" />
-        {!isIconOnly && (
-          <AppText
-            variant="label"
-            color="on-accent"
-            className="shrink pr-1 pl-0.5"
-            numberOfLines={1}
-            adjustsFontSizeToFit
-          >
-            {label}
-          </AppText>
-        )}
+      <View className={getBadgeClassName({ tone, isCompact })}>
+        <Icon name={icon} size={isCompact ? 16 : 18} color="on-accent" />
+        <AppText
+          variant={isCompact ? "smallLabel" : "label"}
+          color="on-accent"
+          className="shrink"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
+          {label}
+        </AppText>
       </View>
     </View>
   );

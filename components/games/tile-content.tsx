@@ -23,8 +23,6 @@ const getOutlineClassName = cva("absolute -inset-1 rounded-[18px] border-continu
 
 /** In a narrower tile, the badges move outward to its corners. */
 const MIN_WIDTH_FOR_INSET_BADGES = 130;
-/** In a narrower tile, a number and a worded badge together would hide the picture. */
-const MIN_WIDTH_FOR_TWO_BADGES = 100;
 
 export interface TileContentProps {
   item: ItemContent;
@@ -39,7 +37,6 @@ export interface TileContentProps {
 export function TileContent({ item, layout, number, badge, outlineTone }: TileContentProps): ReactNode {
   const tone = outlineTone ?? badge?.tone;
   const isCompact = layout.tileWidth < MIN_WIDTH_FOR_INSET_BADGES;
-  const isIconOnly = number !== undefined && layout.tileWidth < MIN_WIDTH_FOR_TWO_BADGES;
 
   return (
     <View style={{ width: layout.tileWidth }}>
@@ -51,7 +48,7 @@ export function TileContent({ item, layout, number, badge, outlineTone }: TileCo
             <NumberBadge number={number} />
           </View>
         )}
-        {badge !== undefined && <TileBadge {...badge} overlapsOutline={isCompact} isIconOnly={isIconOnly} />}
+        {badge !== undefined && <TileBadge {...badge} isCompact={isCompact} />}
       </View>
       {layout.captionHeight > 0 && (
         <View style={{ height: layout.captionHeight, paddingTop: CAPTION_PADDING }}>

@@ -30,7 +30,7 @@ export function TileScrollView({ layout, highlightedIndex, children }: TileScrol
     <ScrollView
       ref={scrollViewRef}
       className="flex-1"
-      contentContainerStyle={{ paddingVertical: OUTLINE_PADDING }}
+      contentContainerStyle={{ flexGrow: 1, justifyContent: "center", paddingVertical: OUTLINE_PADDING }}
       alwaysBounceVertical={false}
       persistentScrollbar
     >

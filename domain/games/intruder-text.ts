@@ -10,6 +10,19 @@ function formatResultCounts(round: IntruderRound): string {
   }).join(", ");
 }
 
+/** Returns the next step, for the line above the buttons. */
+export function getIntruderPrompt({ tiles, phase }: IntruderRound): string {
+  if (phase === "checked") {
+    return "Not quite. Tap Try again.";
+  }
+  const markedCount = tiles.filter((tile) => tile.isMarked).length;
+  const intruderCount = tiles.filter((tile) => tile.isIntruder).length;
+  if (markedCount === 0) {
+    return "Tap a picture.";
+  }
+  return markedCount < intruderCount ? "Tap 1 more picture." : "Now tap Check.";
+}
+
 /** Returns what a screen reader says after a hint or a failed Check, and null after any other action. */
 export function getIntruderAnnouncement(round: IntruderRound): string | null {
   if (round.highlightedIndex === null) {
@@ -19,5 +32,5 @@ export function getIntruderAnnouncement(round: IntruderRound): string | null {
   if (!isHinted) {
     return `Not quite. ${formatResultCounts(round)}.`;
   }
-  return `${isIntruder ? "Not this story" : "Stays"}: ${getPictureName(item, round.highlightedIndex)}`;
+  return `${isIntruder ? "Remove" : "Keep"}: ${getPictureName(item, round.highlightedIndex)}`;
 }

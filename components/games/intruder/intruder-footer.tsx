@@ -1,15 +1,18 @@
 import type { ReactNode } from "react";
 import { HelpButtons } from "@/components/games/help-buttons";
+import { StepPrompt } from "@/components/games/step-prompt";
 import { useEnlargedPicture } from "@/components/games/use-enlarged-picture";
 import { Button } from "@/components/ui/button";
 import { DoubleTapGuard } from "@/components/ui/double-tap-guard";
 import { hasMarkedTile } from "@/domain/games/intruder-round";
+import { getIntruderPrompt } from "@/domain/games/intruder-text";
 import type { IntruderStore } from "@/hooks/games/use-intruder-store";
 import { useObservableSelector } from "@/store/use-observable";
 
 export function IntruderFooter({ store }: { store: IntruderStore }): ReactNode {
   const showsResults = useObservableSelector(store.round, (round) => round.phase === "checked");
   const canCheck = useObservableSelector(store.round, hasMarkedTile);
+  const prompt = useObservableSelector(store.round, getIntruderPrompt);
   const showEnlargedPicture = useEnlargedPicture();
   const mainActionType = showsResults ? "retry" : "check";
 
@@ -21,6 +24,7 @@ export function IntruderFooter({ store }: { store: IntruderStore }): ReactNode {
 
   return (
     <>
+      <StepPrompt text={prompt} />
       <HelpButtons onHint={() => store.dispatch({ type: "hint" })} onEnlarge={enlargeLastTappedPicture} />
       <DoubleTapGuard actionId={mainActionType}>
         <Button

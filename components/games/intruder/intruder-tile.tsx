@@ -2,7 +2,6 @@ import type { ReactNode } from "react";
 import { PictureTile } from "@/components/games/picture-tile";
 import { RIGHT_BADGE, WRONG_BADGE } from "@/components/games/result-badges";
 import type { TileBadgeProps } from "@/components/games/tile-badge";
-import { useScaledTextMetrics } from "@/components/games/use-tile-metrics";
 import type { TileLayout } from "@/domain/games/grid-layout";
 import { getTileStatus, type TileStatus } from "@/domain/games/intruder-round";
 import { getPictureName } from "@/domain/games/picture-name";
@@ -13,12 +12,9 @@ const RESULT_BADGES: Partial<Record<TileStatus, TileBadgeProps>> = {
   right: RIGHT_BADGE,
   wrong: WRONG_BADGE,
   missed: { icon: "eye", label: "Missed", tone: "warning" },
-  belongs: { icon: "story", label: "Stays", tone: "neutral" },
+  belongs: { icon: "story", label: "Keep", tone: "neutral" },
 };
-const MARK_BADGE: TileBadgeProps = { icon: "blocked", label: "Not this story", tone: "primary" };
-const SHORT_MARK_BADGE: TileBadgeProps = { ...MARK_BADGE, label: "Out" };
-/** In multiples of the font size. */
-const MARK_BADGE_WIDTH_EM = 8.6;
+const MARK_BADGE: TileBadgeProps = { icon: "blocked", label: "Remove", tone: "primary" };
 
 interface IntruderTileProps {
   store: IntruderStore;
@@ -30,8 +26,6 @@ export function IntruderTile({ store, tileIndex, layout }: IntruderTileProps): R
   const { item, isMarked, isHinted } = useObservableSelector(store.round, (round) => round.tiles[tileIndex]);
   const status = useObservableSelector(store.round, (round) => getTileStatus(round, tileIndex));
   const isPlaying = useObservableSelector(store.round, (round) => round.phase === "playing");
-  const { fontSize } = useScaledTextMetrics("label");
-  const markBadge = layout.tileWidth >= MARK_BADGE_WIDTH_EM * fontSize ? MARK_BADGE : SHORT_MARK_BADGE;
   const resultBadge = RESULT_BADGES[status];
   const pictureName = getPictureName(item, tileIndex);
 
@@ -42,7 +36,7 @@ export function IntruderTile({ store, tileIndex, layout }: IntruderTileProps): R
       label={resultBadge === undefined ? pictureName : `${resultBadge.label}: ${pictureName}`}
       item={item}
       layout={layout}
-      badge={status === "marked" ? markBadge : resultBadge}
+      badge={status === "marked" ? MARK_BADGE : resultBadge}
       disabled={isHinted || !isPlaying}
       onPress={() => store.dispatch({ type: "toggle", tileIndex })}
     />

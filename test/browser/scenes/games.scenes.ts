@@ -32,6 +32,14 @@ defineScene("games-story-ineligible", async ({ app, page }) => {
   await page.getByText("Choose another story").waitFor();
 });
 
+defineScene("games-loading", async ({ app, page }) => {
+  await app.openApp({ url: "/games/order" });
+  // The check of the story's image files then stays pending.
+  await page.evaluate(() => void (Cache.prototype.match = () => new Promise(() => {})));
+  await app.pressButtons("Making jam");
+  await page.getByLabel("Getting the pictures").waitFor();
+});
+
 defineScene("games-study", async ({ app }) => {
   await app.openApp({ url: "/games/order/cake?firstStep=study" });
   await app.getButton("I am ready").waitFor();
@@ -54,9 +62,9 @@ defineScene("games-order-4-captions-filled", async ({ app, page }) => {
   await placePictures(page, NOODLE_CAPTIONS);
 });
 
-defineScene("games-order-7-start", async ({ app }) => {
+defineScene("games-order-7-hinted", async ({ app }) => {
   await app.openApp({ url: "/games/order/cake" });
-  await app.getButton("Hint").waitFor();
+  await app.pressButtons("Hint");
 });
 
 defineScene("games-order-7-wrong", async ({ app, page }) => {

@@ -56,6 +56,12 @@ describe("after a failed Check", () => {
     expect(getLastAnnouncement()).toBe("Not quite. 1 right, 1 wrong, 1 missed.");
   });
 
+  test("says how to go on", async () => {
+    await renderFailedCheck();
+
+    expect(screen.getByText("Not quite. Tap Try again.")).toBeOnTheScreen();
+  });
+
   test("keeps the results as time passes", async () => {
     const { expectedResults } = await renderFailedCheck();
 
@@ -91,12 +97,24 @@ test("removes a mark on a second tap, which disables Check again", async () => {
   expect(getButton("Check")).toBeDisabled();
 });
 
+test.each([
+  [0, "Tap a picture."],
+  [1, "Tap 1 more picture."],
+  [2, "Now tap Check."],
+])("with %i of 2 pictures marked, prompts %j", async (markedCount, expectedPrompt) => {
+  const { user } = await renderGame();
+
+  await markPictures(user, CAPTIONS.slice(0, markedCount));
+
+  expect(screen.getByText(expectedPrompt)).toBeOnTheScreen();
+});
+
 test("announces the intruder that Hint marks", async () => {
   const { user } = await renderGame();
 
   await pressButtons(user, "Hint");
 
-  expect(getLastAnnouncement()).toBe(`Not this story: ${listNonStoryNames()[0]}`);
+  expect(getLastAnnouncement()).toBe(`Remove: ${listNonStoryNames()[0]}`);
 });
 
 test("shows the picture that was tapped last large, then the one after it", async () => {

@@ -192,6 +192,7 @@ describe("the success screen", () => {
   test.each([
     ["View story", "/story/noodles"],
     ["Home", "/"],
+    ["Back", "/games/order"],
   ])("leads from %s to %s", async (buttonName, expectedPathname) => {
     const { user } = await renderCheckedGame(CAPTIONS);
     await advanceTime(DOUBLE_TAP_INTERVAL_MS);
@@ -201,10 +202,10 @@ describe("the success screen", () => {
     expect(routerScreen).toHavePathname(expectedPathname);
   });
 
-  test("stays when the second tap of a double tap on Check lands on Home", async () => {
+  test.each(["Play again", "Home"])("stays when the second tap of a double tap lands on %s", async (buttonName) => {
     const { user } = await renderCheckedGame(CAPTIONS);
 
-    await user.press(getButton("Home"));
+    await user.press(getButton(buttonName));
 
     expect(screen.getByText("Well done")).toBeOnTheScreen();
   });
