@@ -1,5 +1,4 @@
-import { useWindowDimensions } from "react-native";
-import { MAX_FONT_SIZE_MULTIPLIER, type TextVariant, useTextStyle } from "@/components/ui/app-text";
+import { type TextVariant, useFontScale, useTextStyle } from "@/components/ui/app-text";
 import { type GridConstraints, MIN_TILE_WIDTH } from "@/domain/games/grid-layout";
 
 export const CAPTION_LINE_COUNT = 2;
@@ -12,7 +11,7 @@ const MIN_CAPTION_WIDTH_EM = 6.5;
 /** Returns the size of text on screen, which includes the system font scale. */
 export function useScaledTextMetrics(variant: TextVariant): { fontSize: number; lineHeight: number } {
   const { fontSize, lineHeight } = useTextStyle(variant);
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SIZE_MULTIPLIER);
+  const fontScale = useFontScale();
   return { fontSize: fontSize * fontScale, lineHeight: Math.ceil(lineHeight * fontScale) };
 }
 

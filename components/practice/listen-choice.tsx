@@ -4,12 +4,12 @@ import { PictureTile } from "@/components/games/picture-tile";
 import { RIGHT_BADGE } from "@/components/games/result-badges";
 import type { TileLayout } from "@/domain/games/grid-layout";
 import { getPictureName } from "@/domain/games/picture-name";
-import type { StoryItem } from "@/domain/story";
+import type { ItemContent } from "@/domain/story";
 
 const ELIMINATED_OPACITY = 0.12;
 
 interface ListenChoiceProps {
-  item: StoryItem;
+  item: ItemContent;
   index: number;
   layout: TileLayout;
   isCorrect: boolean;

@@ -1,41 +1,36 @@
 import type { ReactNode } from "react";
 import { ActivityScreen } from "@/components/games/activity-screen";
+import type { RoundProps } from "@/components/games/activity-story-loader";
 import { PictureGrid } from "@/components/games/picture-grid";
 import { SuccessScreen } from "@/components/games/success-screen";
 import { PositionDots } from "@/components/story/position-dots";
 import { Button } from "@/components/ui/button";
+import { hasCaption } from "@/domain/games/picture-name";
 import { getCurrentQuestion } from "@/domain/practice/exercise";
-import { hasNextHint, type ListenExercise } from "@/domain/practice/listen-exercise";
-import type { Story } from "@/domain/story";
+import { getListenAnnouncement, hasNextHint } from "@/domain/practice/listen-exercise";
+import type { ItemContent } from "@/domain/story";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useListenExercise } from "@/hooks/practice/use-listen-exercise";
 import { useIsPlaying } from "@/hooks/use-playback";
-import { formatCount } from "@/utils/format-count";
 import { ListenCaption } from "./listen-caption";
 import { ListenChoice } from "./listen-choice";
 import { StepButton } from "./step-button";
 
-interface ListenRoundProps {
-  story: Story;
+interface ListenRoundProps extends RoundProps {
+  intruders: readonly ItemContent[];
   choiceCount: number;
-  onPlayAgain: () => void;
 }
 
-function getAnnouncement(exercise: ListenExercise): string | null {
-  if (exercise.status === "answered") {
-    return "Right.";
-  }
-  const eliminatedCount = exercise.eliminatedItemIds.length;
-  const remainingCount = getCurrentQuestion(exercise).choices.length - eliminatedCount;
-  return eliminatedCount > 0 ? `${formatCount(remainingCount, "picture")} left.` : null;
-}
-
-export function ListenRound({ story, choiceCount, onPlayAgain }: ListenRoundProps): ReactNode {
-  const { exercise, playQuestion, chooseItem, showHint, showNextQuestion } = useListenExercise(story, choiceCount);
+export function ListenRound({ story, intruders, choiceCount, onPlayAgain }: ListenRoundProps): ReactNode {
+  const { exercise, playQuestion, chooseItem, showHint, showNextQuestion } = useListenExercise(
+    story,
+    intruders,
+    choiceCount,
+  );
   const { item, choices } = getCurrentQuestion(exercise);
   const isPlaying = useIsPlaying(item.id);
   const isAnswered = exercise.status === "answered";
-  useAnnouncement(getAnnouncement(exercise));
+  useAnnouncement(getListenAnnouncement(exercise));
 
   if (exercise.status === "finished") {
     return (
@@ -80,7 +75,7 @@ export function ListenRound({ story, choiceCount, onPlayAgain }: ListenRoundProp
           ))
         }
       </PictureGrid>
-      {item.caption !== "" && <ListenCaption item={item} isRevealed={isAnswered || exercise.hasCaptionHint} />}
+      {hasCaption(item) && <ListenCaption item={item} isRevealed={isAnswered || exercise.hasCaptionHint} />}
     </ActivityScreen>
   );
 }

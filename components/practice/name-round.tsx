@@ -1,23 +1,24 @@
 import { type ReactNode, useRef } from "react";
 import { type ScrollView, View } from "react-native";
 import { ActivityScreen } from "@/components/games/activity-screen";
+import type { RoundProps } from "@/components/games/activity-story-loader";
 import { SuccessScreen } from "@/components/games/success-screen";
 import { PositionDots } from "@/components/story/position-dots";
 import { Button } from "@/components/ui/button";
 import { getCurrentQuestion } from "@/domain/practice/exercise";
 import { getCurrentHint, getNextHint } from "@/domain/practice/speaking-exercise";
-import type { Story } from "@/domain/story";
 import { useNameExercise } from "@/hooks/practice/use-name-exercise";
 import { GapSentence } from "./gap-sentence";
 import { PictureWithCue } from "./picture-with-cue";
-import { RevealedCaption } from "./revealed-caption";
+import { SpeakableCaption } from "./speakable-caption";
 import { StepButton } from "./step-button";
 
-export function NameRound({ story, onPlayAgain }: { story: Story; onPlayAgain: () => void }): ReactNode {
+export function NameRound({ story, onPlayAgain }: RoundProps): ReactNode {
   const { exercise, showHint, repeatSound, confirmAnswer, showNextQuestion } = useNameExercise(story);
   const scrollViewRef = useRef<ScrollView>(null);
   const question = getCurrentQuestion(exercise);
   const hint = getCurrentHint(exercise);
+  const isAnswered = exercise.status === "answered";
 
   if (exercise.status === "finished") {
     return (
@@ -43,10 +44,15 @@ export function NameRound({ story, onPlayAgain }: { story: Story; onPlayAgain: (
         </>
       }
     >
-      <PictureWithCue item={question.item} scrollViewRef={scrollViewRef}>
+      <PictureWithCue
+        item={question.item}
+        scrollViewRef={scrollViewRef}
+        canPlayCue={isAnswered || hint !== null}
+        onPlayCue={repeatSound}
+      >
         <View className="grow justify-center">
-          {exercise.status === "answered" && <RevealedCaption item={question.item} />}
-          {exercise.status === "asking" && hint !== null && (
+          {isAnswered && <SpeakableCaption item={question.item} onPress={repeatSound} />}
+          {!isAnswered && hint !== null && (
             <GapSentence
               question={question}
               hint={hint}
@@ -55,6 +61,7 @@ export function NameRound({ story, onPlayAgain }: { story: Story; onPlayAgain: (
             />
           )}
         </View>
+        <View className="grow" />
       </PictureWithCue>
     </ActivityScreen>
   );

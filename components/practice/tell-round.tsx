@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { ActivityScreen } from "@/components/games/activity-screen";
+import type { RoundProps } from "@/components/games/activity-story-loader";
 import { SuccessScreen } from "@/components/games/success-screen";
 import { PositionDots } from "@/components/story/position-dots";
 import { getCurrentQuestion } from "@/domain/practice/exercise";
 import type { TellCue } from "@/domain/practice/tell-exercise";
-import type { Story } from "@/domain/story";
 import { useAttemptRecording } from "@/hooks/practice/use-attempt-recording";
 import { useTellExercise } from "@/hooks/practice/use-tell-exercise";
 import { AttemptMeter } from "./attempt-meter";
@@ -12,10 +12,8 @@ import { StepButton } from "./step-button";
 import { TellPicture } from "./tell-picture";
 import { TellSoundButtons } from "./tell-sound-buttons";
 
-interface TellRoundProps {
-  story: Story;
+interface TellRoundProps extends RoundProps {
   level: TellCue;
-  onPlayAgain: () => void;
 }
 
 export function TellRound({ story, level, onPlayAgain }: TellRoundProps): ReactNode {
@@ -51,7 +49,12 @@ export function TellRound({ story, level, onPlayAgain }: TellRoundProps): ReactN
         </>
       }
     >
-      <TellPicture question={getCurrentQuestion(exercise)} cue={cue} isRecording={attempt.isRecording} />
+      <TellPicture
+        question={getCurrentQuestion(exercise)}
+        cue={cue}
+        isRecording={attempt.isRecording}
+        onPlayCue={controls.playCue}
+      />
     </ActivityScreen>
   );
 }

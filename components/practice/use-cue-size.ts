@@ -1,6 +1,5 @@
-import { useWindowDimensions } from "react-native";
 import { useCaptionStyle } from "@/components/story/caption-text";
-import { MAX_FONT_SIZE_MULTIPLIER } from "@/components/ui/app-text";
+import { useFontScale } from "@/components/ui/app-text";
 import { useWindowClass } from "@/hooks/use-window-class";
 
 const MAX_FULL_SIZE_CAPTION_LENGTH = 60;
@@ -19,7 +18,7 @@ export function useCueSize(caption: string): CueSize {
 /** Estimates the height of `caption` in a view of `width`. A hidden caption is not rendered, so it cannot be measured. */
 export function useCueHeight(caption: string, width: number): number {
   const { fontSize, lineHeight } = useCaptionStyle(useCueSize(caption));
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SIZE_MULTIPLIER);
+  const fontScale = useFontScale();
   const lineCount = Math.ceil((caption.length * fontSize * fontScale * CHARACTER_WIDTH_EM) / width);
   return lineCount * lineHeight * fontScale;
 }

@@ -76,14 +76,18 @@ export async function getIntruderIneligibilityReason(targetStory: Story, pool: I
   return candidates.length < MIN_CANDIDATE_COUNT ? `Needs ${MIN_CANDIDATE_COUNT} pictures from other stories.` : null;
 }
 
-/** `roundItems` are the items of the eligible `targetStory` that the round shows. */
+export function getIntruderCount(roundItems: readonly ItemContent[]): number {
+  return roundItems.length >= MIN_ITEM_COUNT_FOR_TWO_INTRUDERS ? 2 : 1;
+}
+
+/** Draws up to `maxCount` pictures of other stories, to show among `roundItems`, which are items of `targetStory`. */
 export function drawIntruders(
   targetStory: Story,
   roundItems: readonly ItemContent[],
+  maxCount: number,
   pool: IntruderPool,
   random: RandomSource,
 ): Promise<ItemContent[]> {
-  const intruderCount = roundItems.length >= MIN_ITEM_COUNT_FOR_TWO_INTRUDERS ? 2 : 1;
   const candidates = iterateBySimilarity(iterateCandidates(targetStory, pool.stories), roundItems, random);
-  return takeUsableCandidates(candidates, intruderCount, pool);
+  return takeUsableCandidates(candidates, maxCount, pool);
 }

@@ -1,5 +1,6 @@
 import { resolveTargetWord } from "@/domain/caption";
 import type { EligibilityRule } from "@/domain/games/activity";
+import { hasCaption } from "@/domain/games/picture-name";
 import { hasSound, type Story } from "@/domain/story";
 import { isListenTarget } from "./listen-choices";
 import type { TellCue } from "./tell-exercise";
@@ -19,7 +20,7 @@ export function getNameIneligibilityReason({ items }: Story): string | null {
   if (items.some((item) => resolveTargetWord(item.caption, item.targetWord) !== null)) {
     return null;
   }
-  return items.some((item) => item.caption !== "") ? "Needs a word to practise." : "Needs captions.";
+  return items.some(hasCaption) ? "Needs a word to practise." : "Needs captions.";
 }
 
 export const TELL_ELIGIBILITY_RULES: Record<TellCue, EligibilityRule> = {

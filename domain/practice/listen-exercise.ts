@@ -1,13 +1,15 @@
-import { iterateShuffled, type RandomSource, shuffleValues } from "@/domain/games/shuffle";
-import type { Story, StoryItem } from "@/domain/story";
+import { hasCaption } from "@/domain/games/picture-name";
+import { type RandomSource, shuffleValues } from "@/domain/games/shuffle";
+import type { ItemContent, Story } from "@/domain/story";
+import { formatCount } from "@/utils/format-count";
 import { advanceQuestion, type Exercise, getCurrentQuestion, startExercise } from "./exercise";
 import { isListenTarget, selectChoices } from "./listen-choices";
 
 interface ListenQuestion {
   /** The right answer. */
-  item: StoryItem;
+  item: ItemContent;
   /** In display order. */
-  choices: StoryItem[];
+  choices: ItemContent[];
 }
 
 export interface ListenExercise extends Exercise<ListenQuestion> {
@@ -20,30 +22,21 @@ type ListenAction = { type: "chooseItem"; itemId: string } | { type: "showHint" 
 
 interface ListenOptions {
   story: Story;
-  /** They supply further choices when `story` has too few different pictures. */
-  allStories: readonly Story[];
+  /** Pictures of other stories. They complete the choices when `story` has too few different pictures. */
+  intruders: readonly ItemContent[];
   choiceCount: number;
   random: RandomSource;
 }
 
 const NO_HELP = { eliminatedItemIds: [], hasCaptionHint: false };
 
-function* iterateCandidateItems({ story, allStories, random }: ListenOptions): Generator<StoryItem> {
-  yield* iterateShuffled(story.items, random);
-  for (const otherStory of iterateShuffled(allStories, random)) {
-    // The supporter's flag decides whether a picture may appear outside its own story.
-    yield* shuffleValues(otherStory.items, random).filter((item) => item.intruderCandidate);
-  }
-}
-
 /** Asks for the pictures in random order, so that knowing the story does not give the answers away. */
-export function createListenExercise(options: ListenOptions): ListenExercise {
-  const { story, choiceCount, random } = options;
+export function createListenExercise({ story, intruders, choiceCount, random }: ListenOptions): ListenExercise {
   const targetItems = story.items.filter((item) => isListenTarget(item, story));
-  const questions = shuffleValues(targetItems, random).map((item) => ({
-    item,
-    choices: shuffleValues(selectChoices(item, iterateCandidateItems(options), choiceCount), random),
-  }));
+  const questions = shuffleValues(targetItems, random).map((item) => {
+    const candidateItems = [...shuffleValues(story.items, random), ...shuffleValues(intruders, random)];
+    return { item, choices: shuffleValues(selectChoices(item, candidateItems, choiceCount), random) };
+  });
   return { ...startExercise(questions), ...NO_HELP };
 }
 
@@ -51,7 +44,7 @@ export function hasUsedHelp({ eliminatedItemIds, hasCaptionHint }: ListenExercis
   return hasCaptionHint || eliminatedItemIds.length > 0;
 }
 
-function listRemainingWrongChoices(exercise: ListenExercise): StoryItem[] {
+function listRemainingWrongChoices(exercise: ListenExercise): ItemContent[] {
   const { item, choices } = getCurrentQuestion(exercise);
   return choices.filter(({ id }) => id !== item.id && !exercise.eliminatedItemIds.includes(id));
 }
@@ -60,13 +53,22 @@ export function hasNextHint(exercise: ListenExercise): boolean {
   return exercise.status === "asking" && listRemainingWrongChoices(exercise).length > 0;
 }
 
+/** Returns what a screen reader says after a choice or a hint that removes a picture. */
+export function getListenAnnouncement(exercise: ListenExercise): string | null {
+  if (exercise.status === "answered") {
+    return "Right.";
+  }
+  const remainingCount = listRemainingWrongChoices(exercise).length + 1;
+  return exercise.eliminatedItemIds.length > 0 ? `${formatCount(remainingCount, "picture")} left.` : null;
+}
+
 function eliminateItem(exercise: ListenExercise, itemId: string): ListenExercise {
   return { ...exercise, eliminatedItemIds: [...exercise.eliminatedItemIds, itemId] };
 }
 
 /** The first hint is the written caption. Each further hint removes one wrong choice. */
 function showHint(exercise: ListenExercise): ListenExercise {
-  if (!exercise.hasCaptionHint && getCurrentQuestion(exercise).item.caption !== "") {
+  if (!exercise.hasCaptionHint && hasCaption(getCurrentQuestion(exercise).item)) {
     return { ...exercise, hasCaptionHint: true };
   }
   return eliminateItem(exercise, listRemainingWrongChoices(exercise)[0].id);

@@ -6,9 +6,8 @@ import {
   type ListenExercise,
   reduceListenExercise,
 } from "@/domain/practice/listen-exercise";
-import type { Story } from "@/domain/story";
+import type { ItemContent, Story } from "@/domain/story";
 import { usePlatform } from "@/store/services";
-import { useStories } from "@/store/stories";
 import { useHistoryRecorder } from "@/hooks/games/use-history-recorder";
 import { usePlayback } from "@/hooks/use-playback";
 
@@ -20,12 +19,16 @@ interface ListenExerciseControls {
   showNextQuestion(): void;
 }
 
-/** One round of "Listen and choose". Each question plays when it appears. */
-export function useListenExercise(story: Story, choiceCount: number): ListenExerciseControls {
+/** One round of "Listen and choose". Each question plays when it appears, and again after a hint or a wrong choice. */
+export function useListenExercise(
+  story: Story,
+  intruders: readonly ItemContent[],
+  choiceCount: number,
+): ListenExerciseControls {
   const { haptics } = usePlatform();
   const { playItem, stopPlayback } = usePlayback();
   const recordOutcome = useHistoryRecorder("listen", story.id);
-  const options = { story, allStories: useStories(), choiceCount, random: Math.random };
+  const options = { story, intruders, choiceCount, random: Math.random };
   const [exercise, dispatch] = useReducer(reduceListenExercise, options, createListenExercise);
   const { item } = getCurrentQuestion(exercise);
 
@@ -37,11 +40,11 @@ export function useListenExercise(story: Story, choiceCount: number): ListenExer
   useEffect(() => handleNewQuestion(), [item]);
 
   function chooseItem(itemId: string): void {
-    if (exercise.status === "answered") {
-      playQuestion();
-    } else if (itemId === item.id) {
+    if (exercise.status === "asking" && itemId === item.id) {
       haptics.playLightImpact();
       recordOutcome(countAnswer({ hasUsedHelp: hasUsedHelp(exercise) }));
+    } else {
+      playQuestion();
     }
     dispatch({ type: "chooseItem", itemId });
   }

@@ -11,6 +11,8 @@ export interface TellExerciseControls {
   /** After the answer, it is always the model sentence. */
   cue: TellCue;
   playModel(): void;
+  /** Plays no more than `cue` shows: the target word, or the model sentence. */
+  playCue(): void;
   showHint(): void;
   confirmAnswer(): void;
   showNextQuestion(): void;
@@ -18,14 +20,22 @@ export interface TellExerciseControls {
 
 /** One round of "Tell the story". Each picture's model sentence plays once by itself, when it is revealed. */
 export function useTellExercise(story: Story, level: TellCue): TellExerciseControls {
-  const { playItem, stopPlayback } = usePlayback();
+  const { playItem, speakText, stopPlayback } = usePlayback();
   const recordOutcome = useHistoryRecorder("tell", story.id);
   const [exercise, dispatch] = useReducer(reduceSpeakingExercise<TellQuestion>, createTellExercise(story, level));
-  const { item } = getCurrentQuestion(exercise);
+  const { item, targetWord } = getCurrentQuestion(exercise);
   const cue = exercise.status === "asking" ? getCurrentCue(exercise) : "sentence";
 
   function playModel(): void {
     void playItem(item);
+  }
+
+  function playCue(): void {
+    if (cue === "sentence") {
+      playModel();
+    } else if (cue === "word" && targetWord !== null) {
+      void speakText(targetWord);
+    }
   }
 
   const handleModelRevealed = useEffectEvent(playModel);
@@ -49,6 +59,7 @@ export function useTellExercise(story: Story, level: TellCue): TellExerciseContr
     exercise,
     cue,
     playModel,
+    playCue,
     showHint: () => dispatch("showHint"),
     confirmAnswer,
     showNextQuestion,

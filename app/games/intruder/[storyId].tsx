@@ -12,7 +12,7 @@ export default function IntruderGameRoute(): ReactNode {
 
   return (
     <ActivityStoryLoader storyId={params.storyId} eligibilityRule={eligibilityRule}>
-      {(story) => <GameSession story={story} options={gameOptionsSchema.parse(params)} Game={IntruderGame} />}
+      {(roundProps) => <GameSession {...roundProps} options={gameOptionsSchema.parse(params)} Game={IntruderGame} />}
     </ActivityStoryLoader>
   );
 }

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { ActivityStoryLoader } from "@/components/games/activity-story-loader";
-import { ListenRound } from "@/components/practice/listen-round";
+import { ListenRoundLoader } from "@/components/practice/listen-round-loader";
 import { getListenIneligibilityReason } from "@/domain/practice/eligibility";
 import { DEFAULT_SETTINGS, settingsSchema } from "@/domain/settings";
 
@@ -9,18 +9,10 @@ const choiceCountSchema = settingsSchema.shape.listenChoiceCount.catch(DEFAULT_S
 
 export default function ListenRoute(): ReactNode {
   const { storyId, choiceCount } = useLocalSearchParams<{ storyId: string; choiceCount?: string }>();
-  const [roundIndex, setRoundIndex] = useState(0);
 
   return (
     <ActivityStoryLoader storyId={storyId} eligibilityRule={getListenIneligibilityReason}>
-      {(story) => (
-        <ListenRound
-          key={roundIndex}
-          story={story}
-          choiceCount={choiceCountSchema.parse(Number(choiceCount))}
-          onPlayAgain={() => setRoundIndex(roundIndex + 1)}
-        />
-      )}
+      {(roundProps) => <ListenRoundLoader {...roundProps} choiceCount={choiceCountSchema.parse(Number(choiceCount))} />}
     </ActivityStoryLoader>
   );
 }

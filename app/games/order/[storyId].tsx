@@ -11,7 +11,7 @@ export default function OrderGameRoute(): ReactNode {
 
   return (
     <ActivityStoryLoader storyId={params.storyId} eligibilityRule={getOrderIneligibilityReason}>
-      {(story) => <GameSession story={story} options={gameOptionsSchema.parse(params)} Game={OrderGame} />}
+      {(roundProps) => <GameSession {...roundProps} options={gameOptionsSchema.parse(params)} Game={OrderGame} />}
     </ActivityStoryLoader>
   );
 }

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from "expo-router";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { ActivityStoryLoader } from "@/components/games/activity-story-loader";
 import { TellRound } from "@/components/practice/tell-round";
 import { TELL_ELIGIBILITY_RULES } from "@/domain/practice/eligibility";
@@ -10,13 +10,10 @@ const levelSchema = settingsSchema.shape.tellLevel.catch(DEFAULT_SETTINGS.tellLe
 export default function TellRoute(): ReactNode {
   const params = useLocalSearchParams<{ storyId: string; level?: string }>();
   const level = levelSchema.parse(params.level);
-  const [roundIndex, setRoundIndex] = useState(0);
 
   return (
     <ActivityStoryLoader storyId={params.storyId} eligibilityRule={TELL_ELIGIBILITY_RULES[level]}>
-      {(story) => (
-        <TellRound key={roundIndex} story={story} level={level} onPlayAgain={() => setRoundIndex(roundIndex + 1)} />
-      )}
+      {(roundProps) => <TellRound {...roundProps} level={level} />}
     </ActivityStoryLoader>
   );
 }

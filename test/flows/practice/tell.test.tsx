@@ -64,8 +64,16 @@ describe("the cues", () => {
   test("level Word shows only the target word", async () => {
     await openLevel("Word", "Baking a cake");
 
-    expect(screen.getAllByText("egg")[0]).toBeOnTheScreen();
+    expect(getButton("egg")).toBeOnTheScreen();
     expect(screen.queryByText(/Crack/)).not.toBeOnTheScreen();
+  });
+
+  test("level Word speaks only the target word when it is tapped", async () => {
+    const { user, platform } = await openLevel("Word", "Baking a cake");
+
+    await pressButtons(user, "egg");
+
+    expect(platform.speechSynthesizer.listSpokenTexts()).toEqual(["egg"]);
   });
 
   test("level Picture shows and speaks nothing of the caption", async () => {

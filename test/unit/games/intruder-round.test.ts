@@ -6,7 +6,7 @@ import {
   getTileStatus,
   reduceIntruderRound,
 } from "@/domain/games/intruder-round";
-import { drawIntruders, getIntruderIneligibilityReason } from "@/domain/games/intruder-selection";
+import { drawIntruders, getIntruderCount, getIntruderIneligibilityReason } from "@/domain/games/intruder-selection";
 import { createFakePlatform } from "@/test/fakes/fake-platform";
 import { launchServices, storeStory } from "@/test/support/storage";
 import { buildItem, buildStory } from "@/test/support/stories";
@@ -55,7 +55,7 @@ function assertForAnyDraw(assertDraw) {
     const pool = createPool(stories, missingItems);
     fc.pre((await getIntruderIneligibilityReason(story, pool)) === null);
     const items = selectRoundItems(story.items, roundLength, random);
-    const intruders = await drawIntruders(story, items, pool, random);
+    const intruders = await drawIntruders(story, items, getIntruderCount(items), pool, random);
     assertDraw({ story, items, intruders, missingItems, moves, round: createIntruderRound(items, intruders, random) });
   });
   return fc.assert(property, PROPERTY_PARAMETERS);
@@ -111,8 +111,8 @@ test("after Duplicate, neither a story nor its copy supplies the other's intrude
     const copy = await services.storyLibrary.duplicateStory(await storeStory(platform, services, story));
     const pool = { stories: services.storyRepository.stories.getValue(), hasImage: services.mediaStore.hasMedia };
 
-    const storyIntruders = await drawIntruders(story, story.items, pool, random);
-    const copyIntruders = await drawIntruders(copy, copy.items, pool, random);
+    const storyIntruders = await drawIntruders(story, story.items, 2, pool, random);
+    const copyIntruders = await drawIntruders(copy, copy.items, 2, pool, random);
 
     const sourceStoryIds = [...storyIntruders, ...copyIntruders].map((item) => item.storyId);
     expect(sourceStoryIds).not.toHaveLength(0);
@@ -147,7 +147,7 @@ describe("drawing", () => {
     const story = buildStory({ items: [similarItem, similarItem] });
     const otherStory = buildStory({ items: [otherItem, similarItem, otherItem] });
 
-    const intruders = await drawIntruders(story, story.items, createPool([story, otherStory]), () => 0);
+    const intruders = await drawIntruders(story, story.items, 1, createPool([story, otherStory]), () => 0);
 
     expect(intruders).toEqual([otherStory.items[1]]);
   });
@@ -156,7 +156,7 @@ describe("drawing", () => {
     const stories = Array.from({ length: 500 }, () => buildStory({ itemCount: 7 }));
     const hasImage = jest.fn(async () => true);
 
-    await drawIntruders(stories[0], stories[0].items, { stories, hasImage }, () => 0.5);
+    await drawIntruders(stories[0], stories[0].items, 2, { stories, hasImage }, () => 0.5);
 
     expect(hasImage).toHaveBeenCalledTimes(2);
   });

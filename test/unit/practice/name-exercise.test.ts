@@ -3,6 +3,7 @@ import { listCaptionWords } from "@/domain/caption";
 import { groupSegmentsByWord, isRightToLeft } from "@/domain/practice/gap-sentence";
 import { createNameExercise, describeHint, getGapText, getSpokenHint } from "@/domain/practice/name-exercise";
 import { buildStory } from "@/test/support/stories";
+import { PROPERTY_PARAMETERS } from "@/test/unit/games/arbitraries";
 
 function createQuestion(caption, targetWord = null) {
   return createNameExercise(buildStory({ items: [{ caption, targetWord }, {}] })).questions[0];
@@ -43,6 +44,7 @@ describe("the gap sentence", () => {
 
         expect(listCaptionWords(allText.toLowerCase())).not.toContain(question.targetWord.toLowerCase());
       }),
+      PROPERTY_PARAMETERS,
     );
   });
 
@@ -51,6 +53,7 @@ describe("the gap sentence", () => {
       fc.property(questionArbitrary, ({ gapSentence, item }) => {
         expect(gapSentence.map(({ text }) => text).join("")).toBe(item.caption);
       }),
+      PROPERTY_PARAMETERS,
     );
   });
 

@@ -3,6 +3,7 @@ import { getCurrentHint, reduceSpeakingExercise } from "@/domain/practice/speaki
 import { createTellExercise } from "@/domain/practice/tell-exercise";
 import { buildUncaptionedStory } from "@/test/support/practice-stories";
 import { buildStory } from "@/test/support/stories";
+import { PROPERTY_PARAMETERS } from "@/test/unit/games/arbitraries";
 
 const story = buildStory({ items: [{ caption: "Crack an egg.", targetWord: "egg" }, { caption: "Mix it well." }, {}] });
 
@@ -22,6 +23,7 @@ test("no question is passed before its answer was shown", () => {
 
       expect(answeredIndexes.size).toBe(exercise.questionIndex + (exercise.status === "asking" ? 0 : 1));
     }),
+    PROPERTY_PARAMETERS,
   );
 });
 
