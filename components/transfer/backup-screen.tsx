@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
-import { useArchiveSharing } from "@/hooks/use-archive-sharing";
-import { useBackup } from "@/hooks/use-backup";
+import { useArchiveSharing } from "@/hooks/transfer/use-archive-sharing";
+import { useBackup } from "@/hooks/transfer/use-backup";
 import { useStories } from "@/store/stories";
 import { LastBackupNotice } from "./last-backup-notice";
 import { LibrarySummaryCard } from "./library-summary-card";

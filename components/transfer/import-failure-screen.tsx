@@ -4,10 +4,10 @@ import { Button } from "@/components/ui/button";
 import { StatusMessage } from "@/components/ui/status-message";
 import { ArchiveError } from "@/domain/archive/archive-error";
 import { describeOmissions } from "@/domain/archive/omissions";
+import { useFilePicker } from "@/hooks/transfer/use-file-picker";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { TransferPage } from "./transfer-page";
 import { describeImportFailure } from "./transfer-text";
-import { useFilePicker } from "./use-file-picker";
 
 interface ImportFailureScreenProps {
   error: unknown;

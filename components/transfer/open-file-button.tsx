@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { Button } from "@/components/ui/button";
-import { useFilePicker } from "./use-file-picker";
+import { useFilePicker } from "@/hooks/transfer/use-file-picker";
 
 export function OpenFileButton(): ReactNode {
   const pickFile = useFilePicker();

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { Button } from "@/components/ui/button";
-import { useStagedImport } from "@/hooks/use-staged-import";
+import { useStagedImport } from "@/hooks/transfer/use-staged-import";
 import { ImportFailureScreen } from "./import-failure-screen";
 import { RestorePreviewScreen } from "./restore-preview-screen";
 import { StoryPreviewScreen } from "./story-preview-screen";

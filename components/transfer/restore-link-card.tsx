@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from "react";
 import { Card } from "@/components/ui/card";
 import { LinkRow } from "@/components/ui/link-row";
-import { useFilePicker } from "./use-file-picker";
+import { useFilePicker } from "@/hooks/transfer/use-file-picker";
 
 export function RestoreLinkCard(): ReactNode {
   const pickFile = useFilePicker();

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useSupporterAccess } from "@/components/lock/use-supporter-access";
 import { Button } from "@/components/ui/button";
 import { ButtonRow } from "@/components/ui/button-row";
-import { useImportCommit } from "@/hooks/use-import-commit";
+import { useImportCommit } from "@/hooks/transfer/use-import-commit";
 import type { StagedImport } from "@/services/archive/stage-import";
 
 interface StoryPreviewActionsProps {

@@ -1,11 +1,11 @@
 import { useEffect, useState } from "react";
+import { useErrorToast } from "@/hooks/use-error-toast";
 import { exportBackup, type ExportedArchive } from "@/services/archive/export-archive";
 import { readLastBackupTime, writeLastBackupTime } from "@/services/archive/last-backup";
 import type { TaskRunner, TaskState } from "@/services/archive/task-runner";
 import { useServices } from "@/store/services";
 import { ignoreError } from "@/utils/ignore-error";
 import { useArchiveSharing } from "./use-archive-sharing";
-import { useErrorToast } from "./use-error-toast";
 import { useTaskRunner } from "./use-task-runner";
 
 interface Backup {

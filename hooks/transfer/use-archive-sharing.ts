@@ -1,7 +1,7 @@
+import { useErrorToast } from "@/hooks/use-error-toast";
 import type { SharedFileType } from "@/platform/file-exchange";
 import type { ExportedArchive } from "@/services/archive/export-archive";
 import { usePlatform } from "@/store/services";
-import { useErrorToast } from "./use-error-toast";
 
 /** With application/zip, some Android apps rename the file to .zip. */
 const ARCHIVE_FILE_TYPE: SharedFileType = {

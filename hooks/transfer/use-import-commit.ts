@@ -1,9 +1,9 @@
 import { router, useNavigation } from "expo-router";
+import { useErrorToast } from "@/hooks/use-error-toast";
 import type { TaskOptions } from "@/services/archive/task-monitor";
 import type { TaskRunner } from "@/services/archive/task-runner";
 import { useServices } from "@/store/services";
 import { useToast } from "@/store/toast";
-import { useErrorToast } from "./use-error-toast";
 import { useTaskRunner } from "./use-task-runner";
 
 interface ImportCommit {

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
+import { createReceivePath } from "@/domain/archive/receive-path";
 import { useErrorToast } from "@/hooks/use-error-toast";
 import { usePlatform } from "@/store/services";
-import { createReceivePath } from "./create-receive-path";
 
 /** Returns the function that opens the document picker, then the Receive screen for the picked file. */
 export function useFilePicker(navigationMethod: "push" | "replace" = "push"): () => Promise<unknown> {
