@@ -14,7 +14,7 @@ import type { StoryRepository } from "./story-repository";
 
 /** The life cycle of the one draft. The saved story and its media are untouched until saveDraft succeeds. */
 export interface StoryEditor {
-  /** Opens a draft of `story`, or an empty one. Throws when the current draft has unsaved changes. */
+  /** Closes the current draft and opens one of `story`, or an empty one. Throws when there are unsaved changes. */
   openDraft(story?: Story): void;
   hasUnsavedChanges(): boolean;
   /** Applies `update` at once. When the write rejects with StorageWriteError, the change stays in memory. */
@@ -71,6 +71,8 @@ export function createStoryEditor(dependencies: StoryEditorDependencies): StoryE
       if (story?.isBuiltIn) {
         throw new Error(`Story ${story.id} is built in and cannot be edited`);
       }
+      // closeDraft resets the state in memory synchronously, so earlierMediaUris never spans two stories.
+      void closeDraft();
       const draft = story ? createDraftFromStory(story) : createEmptyDraft(cryptoProvider.createUuid());
       // An unchanged draft holds no work, so a failed write loses nothing.
       draftRepository.setDraft(draft).catch(ignoreError);

@@ -43,6 +43,21 @@ const EDITS = {
 
 export const EDIT_NAMES = Object.keys(EDITS);
 
+async function openDraft({ storyEditor, storyRepository }, storyId) {
+  if (storyEditor.hasUnsavedChanges()) {
+    await storyEditor.discardDraft();
+  }
+  storyEditor.openDraft(storyRepository.getStory(storyId));
+}
+
+/** The last step of editing. "leaveOpen" and "revert" leave a changed and an unchanged draft for later operations. */
+const ENDINGS = {
+  save: (storyEditor) => storyEditor.saveDraft(),
+  discard: (storyEditor) => storyEditor.discardDraft(),
+  leaveOpen: () => {},
+  revert: (storyEditor, initialDraft) => storyEditor.updateDraft(() => initialDraft),
+};
+
 function planEditing({ services, model, storyId, editNames, text }, ending) {
   const edits = editNames.map((name, index) => ({ ...EDITS[name], text: `${text} edit ${index}` }));
   const items = edits.reduce((current, edit) => edit.editModel(current, edit.text), model[storyId]?.items ?? []);
@@ -50,14 +65,14 @@ function planEditing({ services, model, storyId, editNames, text }, ending) {
   const savedChange = storyId === undefined ? { addedStories: [story] } : { replacedStories: { [storyId]: story } };
 
   async function run() {
-    const { storyEditor, storyRepository } = services;
-    await storyEditor.discardDraft();
-    storyEditor.openDraft(storyRepository.getStory(storyId));
+    const { draftRepository, storyEditor } = services;
+    await openDraft(services, storyId);
+    const initialDraft = draftRepository.draft.getValue();
     await storyEditor.updateDraft((draft) => ({ ...draft, title: text }));
     for (const edit of edits) {
       await storyEditor.updateDraft(await edit.createUpdate(services, edit.text));
     }
-    await (ending === "save" ? storyEditor.saveDraft() : storyEditor.discardDraft());
+    await ENDINGS[ending](storyEditor, initialDraft);
   }
 
   return { change: ending === "save" ? savedChange : {}, run };
@@ -100,6 +115,8 @@ const PLANNERS = {
   create: planCreation,
   edit: (context) => planEditing(context, "save"),
   discard: (context) => planEditing(context, "discard"),
+  leaveOpen: (context) => planEditing(context, "leaveOpen"),
+  revert: (context) => planEditing(context, "revert"),
   duplicate: ({ services, model, storyId }) => ({
     change: { addedStories: [{ ...model[storyId], title: createCopyTitle(model[storyId].title) }] },
     run: () => services.storyLibrary.duplicateStory(services.storyRepository.getStory(storyId)),
