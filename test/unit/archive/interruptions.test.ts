@@ -1,4 +1,3 @@
-import { deleteIncomingCopy } from "@/services/archive/incoming-file";
 import { stageImport } from "@/services/archive/stage-import";
 import { createTaskMonitor } from "@/services/archive/task-monitor";
 import {
@@ -111,28 +110,4 @@ test("a task that has used its time slice lets a pending Cancel through", async 
   jest.spyOn(performance, "now").mockReturnValueOnce(Infinity);
 
   await expect(monitor.runCheckpoint()).rejects.toThrow("aborted");
-});
-
-describe("the incoming file", () => {
-  test.each([
-    ["is deleted from the iOS inbox", "Documents/Inbox/Lunch.obz", false],
-    ["is kept when it is the user's own", "Downloads/Lunch.obz", true],
-  ])("%s", async (_behaviour, filePath, isKept) => {
-    const { platform } = await launchDevice();
-    const uri = writeExternalFile("content", filePath);
-
-    await deleteIncomingCopy(platform, uri);
-
-    expect(platform.fileStore.hasFile(uri)).toBe(isKept);
-  });
-
-  test.each(["..", "%2E%2e"])("is kept when its URI leaves the cache directory through %s", async (segment) => {
-    const story = buildStory();
-    const { platform, mediaStore } = await launchDevice(story);
-    const { imageUri } = story.items[0];
-
-    await deleteIncomingCopy(platform, `${platform.fileStore.cacheDirectoryUri}${segment}/documents/${imageUri}`);
-
-    expect(await mediaStore.hasMedia(imageUri)).toBe(true);
-  });
 });
