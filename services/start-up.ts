@@ -1,10 +1,10 @@
-import { listMediaUris } from "@/domain/story";
 import type { AppPlatform } from "@/platform/app-platform";
 import { ignoreError } from "@/utils/ignore-error";
 import { createObservable, type Observable } from "@/utils/observable";
 import { createBuiltInStoryInstaller } from "./built-in-stories";
 import type { DraftRepository } from "./draft-repository";
 import type { MediaStore } from "./media-store";
+import { getReferencedMediaUris } from "./referenced-media";
 import type { SettingsRepository } from "./settings-repository";
 import type { StoryRepository } from "./story-repository";
 import { deleteTemporaryFiles } from "./temporary-files";
@@ -52,11 +52,6 @@ export function createStartUp(dependencies: StartUpDependencies): StartUp {
     state.setValue({ ...state.getValue(), ...changes });
   }
 
-  function getReferencedMediaUris(): Set<string> {
-    const storyMediaUris = storyRepository.stories.getValue().flatMap((story) => listMediaUris(story.items));
-    return new Set([...storyMediaUris, ...draftRepository.listReferencedMediaUris()]);
-  }
-
   async function loadRecords(): Promise<void> {
     const [isFlagStored, settingsResult, draftResult, hasUnreadableDraftCopy] = await Promise.all([
       installer.readFlag(),
@@ -79,7 +74,7 @@ export function createStartUp(dependencies: StartUpDependencies): StartUp {
   async function installBuiltInStories(): Promise<void> {
     if (isStoreNew && areAllReferencesKnown) {
       // Media beside a new store has lost its records. The flag enables the clean-up, so it is written last.
-      await mediaStore.recoverUnreferencedMedia(getReferencedMediaUris());
+      await mediaStore.recoverUnreferencedMedia(getReferencedMediaUris(dependencies));
       await installer.installStories();
       await installer.writeFlag();
     } else {
@@ -102,7 +97,7 @@ export function createStartUp(dependencies: StartUpDependencies): StartUp {
     }
     updateState({ status: "ready" });
     if (!isStoreNew && areAllReferencesKnown) {
-      await mediaStore.deleteUnreferencedMedia(getReferencedMediaUris());
+      await mediaStore.deleteUnreferencedMedia(getReferencedMediaUris(dependencies));
     }
   }
 

@@ -1,6 +1,6 @@
 import { isStoryManifest } from "@/domain/archive/story-manifest";
-import { listMediaUris } from "@/domain/story";
 import type { AppServices } from "@/services/app-services";
+import { getReferencedMediaUris } from "@/services/referenced-media";
 import { createTaskQueue } from "@/utils/task-queue";
 import { openBoardPackage } from "./board-package";
 import { addStories, replaceStory } from "./commit-import";
@@ -23,13 +23,9 @@ export interface StagedImport extends StagedContent {
 function createStagedImport(services: AppServices, content: StagedContent, stagedMediaUris: string[]): StagedImport {
   const enqueueTask = createTaskQueue();
 
-  function getReferencedMediaUris(): Set<string> {
-    return new Set(services.storyRepository.stories.getValue().flatMap((story) => listMediaUris(story.items)));
-  }
-
   // A story that is already saved is skipped, so that a repeated call never makes two stories share a file.
   function listUnsavedStories(): StagedStory[] {
-    const referencedUris = getReferencedMediaUris();
+    const referencedUris = getReferencedMediaUris(services);
     return content.stories
       .filter((story) => story.status !== "duplicate" && !referencedUris.has(story.items[0].imageUri))
       .map((story) => (content.kind === "backup" ? story : { ...story, createdAt: new Date().toISOString() }));
@@ -51,7 +47,7 @@ function createStagedImport(services: AppServices, content: StagedContent, stage
       }),
     releaseMedia: () =>
       enqueueTask(() => {
-        const referencedUris = getReferencedMediaUris();
+        const referencedUris = getReferencedMediaUris(services);
         return services.mediaStore.deleteMedia(stagedMediaUris.filter((mediaUri) => !referencedUris.has(mediaUri)));
       }),
   };
