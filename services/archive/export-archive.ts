@@ -13,7 +13,7 @@ import {
 } from "@/domain/archive/story-manifest";
 import type { Story } from "@/domain/story";
 import type { AppServices } from "@/services/app-services";
-import { createTemporaryUri } from "@/services/temporary-files";
+import { createExclusiveTemporaryUri, createTemporaryUri } from "@/services/temporary-files";
 import { getFileExtension } from "@/utils/get-file-extension";
 import { createTaskMonitor, type TaskMonitor, type TaskOptions } from "./task-monitor";
 import { openZipWriter, type ZipWriter } from "./zip-writer";
@@ -27,7 +27,6 @@ export interface ExportedArchive {
 }
 
 interface ArchiveContent {
-  fileName: string;
   stories: readonly Story[];
   /** Null for a single story. */
   settings: BackupSettings | null;
@@ -92,12 +91,12 @@ async function writeEntries(
 /** Holds one media file in memory at a time. A step is one picture. A failure leaves no file. */
 async function exportArchive(
   services: AppServices,
+  uri: string,
   content: ArchiveContent,
   options: TaskOptions,
 ): Promise<ExportedArchive> {
   const monitor = createTaskMonitor(options);
   monitor.startSteps(content.stories.flatMap((story) => story.items).length);
-  const uri = createTemporaryUri(services.platform, content.fileName);
   const zipWriter = await openZipWriter(services.platform.fileStore, uri, monitor);
   try {
     const omissions = await writeEntries(services, content, zipWriter, monitor);
@@ -109,19 +108,19 @@ async function exportArchive(
 }
 
 export function exportStory(services: AppServices, story: Story, options: TaskOptions = {}): Promise<ExportedArchive> {
-  const fileName = createArchiveFileName(story.title);
-  return exportArchive(services, { fileName, stories: [story], settings: null }, options);
+  const uri = createTemporaryUri(services.platform, createArchiveFileName(story.title));
+  return exportArchive(services, uri, { stories: [story], settings: null }, options);
 }
 
-/** Exports all user stories and the settings. */
+/** Exports all user stories and the settings. Deletes the previous backup's file, which is as large as the library. */
 export async function exportBackup(services: AppServices, options: TaskOptions = {}): Promise<ExportedArchive> {
   const stories = services.storyRepository.stories.getValue().filter((story) => !story.isBuiltIn);
   if (stories.length === 0) {
     throw new RangeError("The library has no user story, and an archive requires a root board");
   }
   const settings = backupSettingsSchema.parse(services.settingsRepository.settings.getValue());
-  const fileName = createBackupFileName(new Date());
-  const archive = await exportArchive(services, { fileName, stories, settings }, options);
+  const uri = await createExclusiveTemporaryUri(services.platform, "backup", createBackupFileName(new Date()));
+  const archive = await exportArchive(services, uri, { stories, settings }, options);
   const unreadableStories = services.storyRepository.listUnreadableStoryIds().map((): Omission => "unreadableStory");
   return { ...archive, omissions: [...unreadableStories, ...archive.omissions] };
 }

@@ -138,6 +138,15 @@ test("reports progress for each picture", async () => {
   expect(reports).toEqual([0, 1, 2, 3, 4].map((completedCount) => ({ completedCount, totalCount: 4 })));
 });
 
+test("a backup replaces the previous backup's temporary file", async () => {
+  const services = await launchDevice(buildStory());
+  await exportBackup(services);
+
+  await exportBackup(services);
+
+  expect(listCachedArchives(services.platform)).toHaveLength(1);
+});
+
 test("a cancelled export leaves no file", async () => {
   const services = await launchDevice(buildStory());
   const controller = new AbortController();
