@@ -29,6 +29,11 @@ export interface MediaStore {
   listRecoveredMediaUris(): Promise<string[]>;
 }
 
+/** Returns a unique media URI that has no file, for which the app shows the picture or the recording as missing. */
+export function createMissingMediaUri(uuid: string, extension: string): string {
+  return `missing/${uuid}.${extension}`;
+}
+
 export function createMediaStore({
   fileStore,
   cryptoProvider,

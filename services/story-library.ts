@@ -1,10 +1,11 @@
 import { createCopyTitle, createStoryItems, type ItemContent, listMediaUris, type Story } from "@/domain/story";
 import type { CryptoProvider } from "@/platform/crypto-provider";
+import { getFileExtension } from "@/utils/get-file-extension";
 import { ignoreError } from "@/utils/ignore-error";
 import { createObservable, type Observable } from "@/utils/observable";
 import type { DraftRepository } from "./draft-repository";
 import type { HistoryRepository } from "./history-repository";
-import type { MediaStore } from "./media-store";
+import { createMissingMediaUri, type MediaStore } from "./media-store";
 import type { StoryRepository } from "./story-repository";
 
 /** Changes a story and its media in an order that leaves the old or the new version whole after any failure. */
@@ -61,7 +62,7 @@ export function createStoryLibrary(dependencies: StoryLibraryDependencies): Stor
     // A missing file stays missing in the copy, where the user can replace it.
     async function copyExistingMedia(mediaUri: string): Promise<string> {
       if (!(await mediaStore.hasMedia(mediaUri))) {
-        return mediaUri;
+        return createMissingMediaUri(cryptoProvider.createUuid(), getFileExtension(mediaUri));
       }
       const copiedUri = await mediaStore.copyMedia(mediaUri);
       copiedUris.push(copiedUri);

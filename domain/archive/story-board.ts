@@ -12,8 +12,8 @@ const mediaSchema = z.looseObject({ id: z.string(), path: z.string(), content_ty
 
 export const storyBoardSchema = z.object({
   format: z.literal(OPEN_BOARD_FORMAT),
-  /** The story's id. It becomes part of a storage key and of a route. */
-  id: z.string().regex(/^[\w~-]{1,200}$/),
+  /** The story's id, with the suffix of createCopyId if it is a copy. It becomes part of a storage key and a route. */
+  id: z.string().regex(/^[\w-]{1,200}(~[\w-]{8})?$/),
   locale: z.string(),
   name: storySchema.shape.title,
   buttons: z.array(

@@ -7,16 +7,21 @@ export interface ComparableStory extends Pick<Story, "id" | "title"> {
   items: readonly Pick<ItemContent, "caption" | "targetWord" | "intruderCandidate">[];
 }
 
+/** A copy of a copy has the same prefix, so ids never outgrow the length that an archive allows. */
+function getCopyIdPrefix(storyId: string): string {
+  return storyId.split(COPY_ID_SEPARATOR)[0] + COPY_ID_SEPARATOR;
+}
+
 /** The id of a second copy starts with the original's id, so that the same file is recognised when it comes again. */
 export function createCopyId(storyId: string, uuid: string): string {
-  return storyId + COPY_ID_SEPARATOR + uuid.slice(0, 8);
+  return getCopyIdPrefix(storyId) + uuid.slice(0, 8);
 }
 
 /** Whether `story` is `incomingStory`, or a copy that an import made of it, with equal text, flags and order. */
 export function hasEqualText(story: Story, incomingStory: ComparableStory): boolean {
   const { id, title, items } = incomingStory;
   const isOriginal = story.id === id && story.title === title;
-  const isCopy = story.id.startsWith(id + COPY_ID_SEPARATOR) && [title, createCopyTitle(title)].includes(story.title);
+  const isCopy = story.id.startsWith(getCopyIdPrefix(id)) && [title, createCopyTitle(title)].includes(story.title);
   return (
     (isOriginal || isCopy) &&
     story.items.length === items.length &&

@@ -64,9 +64,10 @@ export async function addStories(
   }
 }
 
-/** Whether the draft holds unsaved changes to the story with `storyId`. Saving them would undo a Replace. */
-export function hasUnsavedDraft({ draftRepository, storyEditor }: AppServices, storyId: string): boolean {
-  return draftRepository.draft.getValue()?.storyId === storyId && storyEditor.hasUnsavedChanges();
+/** Whether the story with `storyId` has unsaved or pending changes, which a Replace would discard. */
+export function hasUnsavedDraft({ draftRepository, draftTasks, storyEditor }: AppServices, storyId: string): boolean {
+  const isDraftOpen = draftRepository.draft.getValue()?.storyId === storyId;
+  return isDraftOpen && (storyEditor.hasUnsavedChanges() || draftTasks.isBusy.getValue());
 }
 
 /** Overwrites the user story that has the id of `story`, in one write. It keeps its position on Home. */

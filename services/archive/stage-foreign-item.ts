@@ -11,11 +11,12 @@ import {
   type Picture,
   truncateText,
 } from "@/domain/story";
+import { createMissingMediaUri } from "@/services/media-store";
 import { runStorageWrite, StorageWriteError } from "@/services/storage-write-error";
 import { createTemporaryUri } from "@/services/temporary-files";
 import { ignoreError } from "@/utils/ignore-error";
 import type { EmbeddedMedia, LocateMedia } from "./foreign-media";
-import { createMissingImageUri, type StagingContext } from "./staged-content";
+import { type StagingContext } from "./staged-content";
 
 export interface ForeignBoardContext extends StagingContext {
   locateMedia: LocateMedia;
@@ -83,7 +84,7 @@ async function stageRecording(context: ForeignBoardContext, soundId: string): Pr
 function createMissingPicture(itemId: string): Picture {
   return {
     source: "gallery",
-    imageUri: createMissingImageUri(itemId),
+    imageUri: createMissingMediaUri(itemId, "jpg"),
     imageWidth: MAX_IMAGE_SIDE_PX,
     imageHeight: MAX_IMAGE_SIDE_PX,
     sourceImageId: `missing:${itemId}`,

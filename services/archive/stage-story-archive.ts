@@ -7,6 +7,7 @@ import {
   parseArchivedStory,
 } from "@/domain/archive/archived-story";
 import { decodeJson, parseDocument } from "@/domain/archive/json-document";
+import { assertWithinLimit, MAX_STORY_BOARD_BYTE_COUNT } from "@/domain/archive/limits";
 import {
   backupSettingsSchema,
   listStoryBoardPaths,
@@ -14,8 +15,9 @@ import {
   SETTINGS_PATH,
 } from "@/domain/archive/story-manifest";
 import type { ItemContent } from "@/domain/story";
+import { createMissingMediaUri } from "@/services/media-store";
 import { findDuplicate, getIncomingStatus } from "./compare-with-library";
-import { createMissingImageUri, type StagedContent, type StagedStory, type StagingContext } from "./staged-content";
+import { type StagedContent, type StagedStory, type StagingContext } from "./staged-content";
 
 /** Stages an archive that this app wrote. Media is verified and stored byte for byte. A step is one picture. */
 export async function stageStoryArchive(context: StagingContext): Promise<StagedContent> {
@@ -45,7 +47,7 @@ export async function stageStoryArchive(context: StagingContext): Promise<Staged
     return {
       ...content,
       id,
-      imageUri: image === null ? createMissingImageUri(id) : await stageMedia(image),
+      imageUri: image === null ? createMissingMediaUri(id, "jpg") : await stageMedia(image),
       audioUri: sound === null ? null : await stageMedia(sound),
       audioDurationMs: sound === null ? null : content.audioDurationMs,
     };
@@ -70,7 +72,9 @@ export async function stageStoryArchive(context: StagingContext): Promise<Staged
     kind === "backup" ? parseDocument(backupSettingsSchema, decodeJson(await readVerifiedEntry(SETTINGS_PATH))) : null;
   const archivedStories: ArchivedStory[] = [];
   for (const path of listStoryBoardPaths(manifest)) {
-    archivedStories.push(parseArchivedStory(decodeJson(await readVerifiedEntry(path))));
+    const boardBytes = await readVerifiedEntry(path);
+    assertWithinLimit(`size of ${path}`, boardBytes.length, MAX_STORY_BOARD_BYTE_COUNT);
+    archivedStories.push(parseArchivedStory(decodeJson(boardBytes)));
   }
 
   monitor.startSteps(archivedStories.flatMap((story) => story.items).length);

@@ -31,8 +31,3 @@ export interface StagingContext {
   /** Staging appends each file that it adds to the media store, so that a failure can delete them. */
   stagedMediaUris: string[];
 }
-
-/** Returns a media URI that has no file, for which the app shows "Picture missing". */
-export function createMissingImageUri(itemId: string): string {
-  return `missing/${itemId}.jpg`;
-}

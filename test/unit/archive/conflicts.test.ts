@@ -1,5 +1,5 @@
 import { createStoryItems } from "@/domain/story";
-import { exportStory } from "@/services/archive/export-archive";
+import { exportBackup, exportStory } from "@/services/archive/export-archive";
 import { stageImport } from "@/services/archive/stage-import";
 import {
   createBackupFile,
@@ -105,6 +105,20 @@ describe("Keep both", () => {
 
     expect(listUserStories(services)).toHaveLength(2);
   });
+
+  test("makes copies of copies that a backup can restore", async () => {
+    const copyCount = 20;
+    const services = await launchDevice(story);
+    for (let index = 0; index < copyCount; index += 1) {
+      const latestCopy = services.storyLibrary.lastSavedStory.getValue();
+      await importFile(services, (await exportStory(services, { ...latestCopy, title: `Version ${index}` })).uri);
+    }
+    const receiver = await launchDevice();
+
+    await importFile(receiver, (await exportBackup(services)).uri);
+
+    expect(listUserStories(receiver)).toHaveLength(copyCount + 1);
+  });
 });
 
 describe("Replace", () => {
@@ -135,6 +149,14 @@ describe("Replace", () => {
     await expect(importFile(services, await createChangedFile(), replaceStory)).rejects.toThrow("cannot be replaced");
 
     expect(await readStorageState(services.platform)).toEqual(expectedState);
+  });
+
+  test("is refused while a photo or a recording is still being added to the story's draft", async () => {
+    const services = await launchDevice(story);
+    services.storyEditor.openDraft(story);
+    void services.draftTasks.runTask(() => new Promise(() => {}));
+
+    await expect(importFile(services, await createChangedFile(), replaceStory)).rejects.toThrow("cannot be replaced");
   });
 });
 

@@ -112,6 +112,15 @@ describe("limits", () => {
     await expectRefusal(writeExternalFile(setDeclaredSizes(zipSync(entries), 4_000_000_000)), "limitExceeded");
   });
 
+  test("refuses a story whose record would be too large for Android to read back", async () => {
+    const uri = await createFileWithBoard((board) => {
+      board.buttons[0].ext_andthen_item.targetWord = "a".repeat(2_100_000);
+      return board;
+    });
+
+    await expectRefusal(uri, "limitExceeded");
+  });
+
   test("refuses too large an entry", async () => {
     const zipBytes = setDeclaredSizes(zipSync({ "manifest.json": strToU8("{}") }), MAX_ENTRY_BYTE_COUNT + 1);
 
