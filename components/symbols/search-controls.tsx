@@ -1,10 +1,12 @@
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
+import { useFontScale } from "@/components/ui/app-text";
 import { BasePressable } from "@/components/ui/base-pressable";
 import { Icon } from "@/components/ui/icon";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { TextField } from "@/components/ui/text-field";
 import { SYMBOL_SETS } from "@/domain/symbol-sets";
+import { useTextScale } from "@/hooks/use-text-scale";
 import { useWindowClass } from "@/hooks/use-window-class";
 import { useServices } from "@/store/services";
 import { useObservable } from "@/store/use-observable";
@@ -13,6 +15,8 @@ import { mergeClassNames } from "@/utils/merge-class-names";
 const MAX_QUERY_LENGTH = 80;
 /** The search field, the tabs and one row of symbols. */
 const MIN_CONTENT_HEIGHT_FOR_TABS = 290;
+/** At text scale 1. */
+const TAB_WIDTH = 104;
 
 interface SearchControlsProps {
   query: string;
@@ -27,6 +31,9 @@ export function SearchControls({ query, contentHeight, onChangeQuery }: SearchCo
   const selectedSetId = useObservable(symbolCatalog.selectedSetId);
   const { hasSideColumn } = useWindowClass();
   const [isFocused, setIsFocused] = useState(false);
+  const textScale = useTextScale() * useFontScale();
+  // Without a basis, Yoga gives a row of growing tabs the whole line, which moves it below the search field.
+  const tabListStyle = { flexGrow: 1, flexShrink: 1, flexBasis: symbolCatalog.setIds.length * TAB_WIDTH * textScale };
   const showsTabs = hasSideColumn || !isFocused || contentHeight >= MIN_CONTENT_HEIGHT_FOR_TABS;
 
   return (
@@ -57,7 +64,7 @@ export function SearchControls({ query, contentHeight, onChangeQuery }: SearchCo
         />
       </View>
       {showsTabs && (
-        <View className={mergeClassNames(hasSideColumn && "grow")}>
+        <View style={hasSideColumn && tabListStyle}>
           <SegmentedControl
             label="Symbol set"
             optionRole="tab"

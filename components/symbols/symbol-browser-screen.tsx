@@ -1,6 +1,6 @@
 import { type ReactNode, useDeferredValue, useState } from "react";
-import { useWindowDimensions, View } from "react-native";
-import { AppText } from "@/components/ui/app-text";
+import { View } from "react-native";
+import { AppText, useFontScale } from "@/components/ui/app-text";
 import { DoubleTapGuard } from "@/components/ui/double-tap-guard";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
@@ -25,7 +25,7 @@ export function SymbolBrowserScreen({ replacedItemId }: { replacedItemId: string
   const [topicName, setTopicName] = useState<string | null>(null);
   const { hasSideColumn } = useWindowClass();
   const { height, onLayout } = useMeasuredSize();
-  const hasFullLayout = height >= MIN_FULL_LAYOUT_HEIGHT * useWindowDimensions().fontScale;
+  const hasFullLayout = height >= MIN_FULL_LAYOUT_HEIGHT * useFontScale();
 
   function changeQuery(text: string): void {
     setQuery(text);

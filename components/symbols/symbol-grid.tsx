@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
-import { useWindowDimensions, View } from "react-native";
-import { AppText, type TextVariant } from "@/components/ui/app-text";
+import { View } from "react-native";
+import { AppText, type TextVariant, useFontScale } from "@/components/ui/app-text";
 import { getSymbolImageId, type SymbolEntry } from "@/domain/symbols/symbol-index";
 import { useMeasuredSize } from "@/hooks/use-measured-size";
 import { useTextScale } from "@/hooks/use-text-scale";
@@ -31,7 +31,7 @@ export function SymbolGrid({
   onPressSymbol,
 }: SymbolGridProps): ReactNode {
   const { width, onLayout } = useMeasuredSize();
-  const textScale = useTextScale() * useWindowDimensions().fontScale;
+  const textScale = useTextScale() * useFontScale();
   const minCellWidth = MIN_CELL_WIDTHS[useWindowClass().isTablet ? "tablet" : "phone"] * Math.max(textScale, 1);
   const listRef = useRef<FlashListRef<SymbolEntry>>(null);
 
