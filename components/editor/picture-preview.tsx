@@ -46,7 +46,6 @@ export function PicturePreview({ itemId }: { itemId: string }): ReactNode {
         role="img"
         aria-label={`Picture ${number} of ${itemCount}`}
         picture={picture}
-        fit="contain"
         className="max-w-full self-center rounded-card"
         style={{ width: Math.max(width, MIN_IMAGE_SIDE), height: Math.max(height, MIN_IMAGE_SIDE) }}
         onMissing={() => setMissingImageUri(picture.imageUri)}

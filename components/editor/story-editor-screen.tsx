@@ -8,6 +8,7 @@ import { useFieldScroll } from "@/hooks/editor/use-field-scroll";
 import { useWindowClass } from "@/hooks/use-window-class";
 import { useDraft } from "@/store/draft";
 import { useServices } from "@/store/services";
+import { useObservableSelector } from "@/store/use-observable";
 import { EditorExitGuard } from "./editor-exit-guard";
 import { EditorScrollView } from "./editor-scroll-view";
 import { EmptyStory } from "./empty-story";
@@ -16,10 +17,12 @@ import { StoryEditorFooter } from "./story-editor-footer";
 import { TitleField } from "./title-field";
 
 export function StoryEditorScreen(): ReactNode {
-  const { storyRepository } = useServices();
+  const { draftTasks, storyRepository } = useServices();
   const storyId = useDraft((draft) => draft.storyId);
   const itemCount = useDraft((draft) => draft.items.length);
   const [isNewStory] = useState(() => storyRepository.getStory(storyId) === undefined);
+  // Opening a file ends the draft, and with it a first photo that is not stored yet.
+  const canOpenFile = useObservableSelector(draftTasks.isBusy, (isBusy) => isNewStory && itemCount === 0 && !isBusy);
   const scrollViewRef = useRef<ScrollView>(null);
   const { onScrollViewLayout, fieldEvents } = useFieldScroll(scrollViewRef);
   /** Infinity until "Add picture" is pressed: the first pictures of a story leave its title in view. */
@@ -42,7 +45,7 @@ export function StoryEditorScreen(): ReactNode {
     <Screen
       header={
         <>
-          <ScreenHeader>{isNewStory && itemCount === 0 && <OpenFileButton />}</ScreenHeader>
+          <ScreenHeader>{canOpenFile && <OpenFileButton />}</ScreenHeader>
           {hasSideColumn && <View className="px-4 pt-1">{title}</View>}
         </>
       }

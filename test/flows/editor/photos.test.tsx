@@ -130,6 +130,12 @@ describe("a running import", () => {
     expect(screen.queryByRole("button", { name: "Save" })).not.toBeOnTheScreen();
   });
 
+  test("hides Open a file", async () => {
+    await renderRunningImport();
+
+    expect(screen.queryByRole("button", { name: "Open a file" })).not.toBeOnTheScreen();
+  });
+
   test("continues when the user answers Back with Keep editing", async () => {
     const { user } = await renderRunningImport();
 
