@@ -1,5 +1,5 @@
 /** The WCAG 2 minimum for normal text. */
-export const MIN_CONTRAST_RATIO = 4.5;
+const MIN_CONTRAST_RATIO = 4.5;
 
 /** Returns the red, green and blue channels, from 0 to 255, of a "#RRGGBB" colour. */
 function parseHexColor(hexColor: string): number[] {

@@ -1,6 +1,6 @@
 export type PermissionStatus = "undetermined" | "granted" | "denied";
 
-export interface RecorderStatus {
+interface RecorderStatus {
   /** False after the system interrupted the recording or the recorder failed. */
   isRecording: boolean;
   durationMs: number;

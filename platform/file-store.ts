@@ -1,4 +1,4 @@
-export interface FileWriter {
+interface FileWriter {
   appendBytes(bytes: Uint8Array): Promise<void>;
   close(): Promise<void>;
 }

@@ -14,7 +14,7 @@ export interface EncodedImage extends ImageSize {
 }
 
 /** Upright pixels in memory: EXIF orientation is already applied. */
-export interface DecodedImage extends ImageSize {
+interface DecodedImage extends ImageSize {
   encodeImage(options: EncodeOptions): Promise<EncodedImage>;
   releaseImage(): void;
 }

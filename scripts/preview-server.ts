@@ -4,7 +4,7 @@ import path from "node:path";
 import handleRequest from "serve-handler";
 import { ROOT_DIRECTORY } from "./project-paths";
 
-export const PREVIEW_PORT = Number(process.env.PREVIEW_PORT ?? 8090);
+const PREVIEW_PORT = Number(process.env.PREVIEW_PORT ?? 8090);
 export const PREVIEW_URL = `http://127.0.0.1:${PREVIEW_PORT}`;
 
 /** Serves dev/dist, which `npm run preview:build` writes, at PREVIEW_URL. */
