@@ -8,7 +8,8 @@ import { AppText } from "./app-text";
 import { Button } from "./button";
 import type { IconName } from "./icon-glyphs";
 
-const ANIMATION_CONFIG = { duration: 200 };
+export const SHEET_ANIMATION_DURATION_MS = 200;
+const ANIMATION_CONFIG = { duration: SHEET_ANIMATION_DURATION_MS };
 /** The space above the content for the handle and a strip of the backdrop. */
 const MIN_TOP_MARGIN = 32;
 
@@ -67,7 +68,7 @@ export function ActionSheet<Value>({ title, illustration, actions, onClose }: Ac
     chosenValueRef.current = chosenValueRef.current ?? value;
     sheetRef.current?.close();
     // The sheet emits no close event when it has not finished opening.
-    setTimeout(reportChoice, ANIMATION_CONFIG.duration);
+    setTimeout(reportChoice, SHEET_ANIMATION_DURATION_MS);
   }
 
   useHardwareBack(() => closeSheet(null));

@@ -12,7 +12,7 @@ interface DialogProps {
   title: string;
   message?: string;
   onDismiss: () => void;
-  /** The buttons. One of them dismisses: a tap outside does not, since it is often the second of a double tap. */
+  /** The buttons. One of them dismisses: a tap outside does not, since it is often a slip. */
   children: ReactNode;
 }
 

@@ -1,6 +1,7 @@
 import { createContext, type ReactNode, useRef, useState } from "react";
 import { Keyboard, View } from "react-native";
 import { useRequiredContext } from "@/store/use-required-context";
+import { DoubleTapGuard } from "./double-tap-guard";
 
 /**
  * Shows the dialog or sheet that `renderOverlay` returns, and resolves with the value that it passes to `close`.
@@ -45,14 +46,18 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactNod
 
   return (
     <OverlayContext value={showOverlay}>
-      <View className="flex-1" collapsable={false} aria-hidden={overlay !== null}>
-        {children}
-      </View>
-      {overlay !== null && (
-        <View key={overlay.id} className="absolute inset-0 overflow-hidden">
-          {overlay.content}
+      {/* The second tap of a double tap must neither answer a new dialog nor reach the screen behind a closed one. */}
+      <DoubleTapGuard actionId={overlay === null ? "screen" : `overlay ${overlay.id}`} className="flex-1">
+        {" "}
+        <View className="flex-1" collapsable={false} aria-hidden={overlay !== null}>
+          {children}
         </View>
-      )}
+        {overlay !== null && (
+          <View key={overlay.id} className="absolute inset-0 overflow-hidden">
+            {overlay.content}
+          </View>
+        )}
+      </DoubleTapGuard>
     </OverlayContext>
   );
 }

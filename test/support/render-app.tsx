@@ -1,6 +1,8 @@
 import { act, screen, userEvent } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { renderRouter } from "expo-router/testing-library";
+import { SHEET_ANIMATION_DURATION_MS } from "@/components/ui/action-sheet";
+import { DOUBLE_TAP_INTERVAL_MS } from "@/components/ui/double-tap-guard";
 import { ServicesProvider } from "@/store/services";
 import { createFakePlatform } from "@/test/fakes/fake-platform";
 import { launchServices, storeStory } from "./storage";
@@ -49,10 +51,22 @@ export function getButton(name) {
   return screen.getByRole("button", { name });
 }
 
-/** Presses each button in turn. It waits for a button to appear, as it does after a sheet has closed. */
+function isInOverlay(element) {
+  return element !== null && (element.props.role === "dialog" || isInOverlay(element.parent));
+}
+
+/** Presses each button in turn. Around a button of a dialog or sheet, it waits while the app ignores touches. */
 export async function pressButtons(user, ...names) {
   for (const name of names) {
-    await user.press(await screen.findByRole("button", { name }));
-    await advanceTime();
+    const button = await screen.findByRole("button", { name });
+    if (isInOverlay(button)) {
+      await advanceTime(DOUBLE_TAP_INTERVAL_MS);
+      await user.press(button);
+      await advanceTime(SHEET_ANIMATION_DURATION_MS);
+      await advanceTime(DOUBLE_TAP_INTERVAL_MS);
+    } else {
+      await user.press(button);
+      await advanceTime();
+    }
   }
 }

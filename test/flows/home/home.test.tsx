@@ -57,6 +57,18 @@ describe("acceptance check 12: delete", () => {
     expect(await listStoredMediaUris(platform)).toEqual([]);
   });
 
+  test("does not take the second tap of a double tap as the confirmation", async () => {
+    const { user } = await renderApp({ stories: [buildRecordedStory()] });
+    await pressButtons(user, "More: Lunch");
+    await advanceTime(1000);
+
+    await user.press(getButton("Delete"));
+    await screen.findByText("Delete this story?");
+    await user.press(getButton("Delete"));
+
+    expect(screen.getByText("Delete this story?")).toBeOnTheScreen();
+  });
+
   test("keeps the story when the user answers Keep it", async () => {
     const { user } = await renderApp({ stories: [buildRecordedStory()] });
 
@@ -103,6 +115,7 @@ describe("Duplicate", () => {
   test("makes one copy for a double tap", async () => {
     const { user } = await renderApp();
     await pressButtons(user, "More: Making jam");
+    await advanceTime(1000);
 
     fireEvent.press(getButton("Duplicate"));
     fireEvent.press(getButton("Duplicate"));
