@@ -13,11 +13,11 @@ const getButtonClassName = cva("flex-row items-center justify-center gap-2 round
     variant: {
       primary: "bg-primary",
       secondary: "border border-border bg-card",
-      tinted: "bg-primary-tint",
+      tinted: "border border-primary/15 bg-primary-tint",
       subtle: "bg-background",
       plain: "",
       destructive: "bg-destructive",
-      disabled: "bg-surface",
+      disabled: "bg-surface/60",
     },
     size: {
       /** Header actions and suggestions. */
