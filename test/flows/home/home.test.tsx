@@ -135,6 +135,17 @@ describe("Duplicate", () => {
   });
 });
 
+test("dismisses Home's toast when a story is opened", async () => {
+  const { user, platform } = await renderApp();
+  platform.storageFaults.isStorageFull = true;
+  await pressButtons(user, "More: Making jam", "Duplicate");
+  await screen.findByRole("alert");
+
+  await pressButtons(user, "Making jam");
+
+  expect(screen.queryByRole("alert")).not.toBeOnTheScreen();
+});
+
 test("installs the built-in stories with Try again after a first launch with full storage", async () => {
   const platform = createFakePlatform();
   platform.storageFaults.isStorageFull = true;
