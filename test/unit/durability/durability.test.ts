@@ -1,5 +1,6 @@
 import fc from "fast-check";
 import { listMediaUris } from "@/domain/story";
+import { createFakePlatform } from "@/test/fakes/fake-platform";
 import { createBackupFile, createStoryFile, launchDevice, listReferencedMediaUris } from "@/test/support/archives";
 import { launchServices, listStoredMediaUris } from "@/test/support/storage";
 import { buildRecording, buildStory } from "@/test/support/stories";
@@ -64,9 +65,16 @@ async function expectOnlyReferencedMedia(services) {
   expect(await listStoredMediaUris(services.platform)).toEqual([...referencedUris].sort());
 }
 
+/** Installing the built-in stories would add 14 file writes to each sequence. */
+function createPlatformWithoutBuiltInStories() {
+  const platform = createFakePlatform();
+  platform.bundledAssets.readAssetText = async () => "[]";
+  return platform;
+}
+
 async function expectNoLossInSequence(steps, archives) {
-  let services = await launchDevice();
-  const { platform } = services;
+  const platform = createPlatformWithoutBuiltInStories();
+  let services = await launchServices(platform);
   let model = {};
 
   for (const [index, step] of steps.entries()) {
