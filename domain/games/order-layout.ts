@@ -63,7 +63,7 @@ function createTrayRowLayout(constraints: GridConstraints): GridLayout {
 }
 
 /** Where fewer than two rows of slots would be in view, the slots give up their captions. The tray keeps them. */
-function computeSlotLayout(constraints: GridConstraints): GridLayout {
+export function computeSlotLayout(constraints: GridConstraints): GridLayout {
   const layout = computeGridLayout(constraints);
   const requiredHeight = Math.min(layout.gridHeight, 2 * (layout.imageHeight + layout.captionHeight));
   return requiredHeight <= constraints.height

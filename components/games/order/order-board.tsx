@@ -2,7 +2,8 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { OUTLINE_PADDING, SCREEN_MARGIN } from "@/components/games/tile-scroll-view";
 import { useTileMetrics } from "@/components/games/use-tile-metrics";
-import { computeOrderLayout } from "@/domain/games/order-layout";
+import { computeOrderLayout, computeSlotLayout } from "@/domain/games/order-layout";
+import { areAllSlotsFilled } from "@/domain/games/order-round";
 import { useMeasuredSize } from "@/hooks/use-measured-size";
 import type { OrderStore } from "@/hooks/games/use-order-store";
 import { useShowsGameCaptions } from "@/hooks/games/use-shows-game-captions";
@@ -14,6 +15,7 @@ import { OrderTray, useTrayChromeHeight } from "./order-tray";
 export function OrderBoard({ store }: { store: OrderStore }): ReactNode {
   const items = useObservableSelector(store.round, (round) => round.shuffledItems);
   const trayTileCount = useObservableSelector(store.round, (round) => round.trayItems.length);
+  const isTrayEmpty = useObservableSelector(store.round, areAllSlotsFilled);
   const { width, height, isMeasured, onLayout } = useMeasuredSize();
   const tileMetrics = useTileMetrics(useShowsGameCaptions(items));
   const trayChromeHeight = useTrayChromeHeight();
@@ -24,11 +26,13 @@ export function OrderBoard({ store }: { store: OrderStore }): ReactNode {
     ...tileMetrics,
   };
   const layout = computeOrderLayout(constraints, trayTileCount);
+  // The slots take the space of an empty tray, so the user reviews the order on larger pictures.
+  const slotLayout = isTrayEmpty ? computeSlotLayout(constraints) : layout.slotLayout;
 
   return (
     <View className={mergeClassNames("flex-1", !isMeasured && "opacity-0")} onLayout={onLayout}>
-      <OrderSlots store={store} layout={layout.slotLayout} />
-      <OrderTray store={store} layout={layout} />
+      <OrderSlots store={store} layout={slotLayout} />
+      <OrderTray store={store} layout={layout} isEmpty={isTrayEmpty} />
     </View>
   );
 }

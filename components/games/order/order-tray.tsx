@@ -9,7 +9,7 @@ import { type OrderLayout, TRAY_PADDING } from "@/domain/games/order-layout";
 import { getPictureName } from "@/domain/games/picture-name";
 import type { OrderStore } from "@/hooks/games/use-order-store";
 import { useObservableSelector } from "@/store/use-observable";
-import { EmptyTrayCue } from "./empty-tray-cue";
+import { CheckArrow } from "./check-arrow";
 import { OrderPrompt } from "./order-prompt";
 import { TrayTile } from "./tray-tile";
 
@@ -22,7 +22,14 @@ export function useTrayChromeHeight(): number {
   return CARD_STYLE.marginTop + CARD_STYLE.paddingTop + lineHeight + OUTLINE_PADDING + TRAY_PADDING;
 }
 
-export function OrderTray({ store, layout }: { store: OrderStore; layout: OrderLayout }): ReactNode {
+interface OrderTrayProps {
+  store: OrderStore;
+  layout: OrderLayout;
+  /** An empty tray shows only its prompt. */
+  isEmpty: boolean;
+}
+
+export function OrderTray({ store, layout, isEmpty }: OrderTrayProps): ReactNode {
   const { trayLayout, isTrayScrollable } = layout;
   const shuffledItems = useObservableSelector(store.round, (round) => round.shuffledItems);
   const trayItems = useObservableSelector(store.round, (round) => round.trayItems);
@@ -39,29 +46,33 @@ export function OrderTray({ store, layout }: { store: OrderStore; layout: OrderL
 
   return (
     <Card className="mx-4" style={CARD_STYLE}>
-      <View className="px-3">
-        <OrderPrompt store={store} />
+      <View className="flex-row items-center gap-2 px-3" style={isEmpty && { paddingBottom: CARD_STYLE.paddingTop }}>
+        {isEmpty && <CheckArrow />}
+        <View className="flex-1">
+          <OrderPrompt store={store} />
+        </View>
       </View>
-      <View
-        role="radiogroup"
-        aria-label="Pictures to put in order"
-        style={{ height: OUTLINE_PADDING + trayLayout.gridHeight + TRAY_PADDING }}
-      >
-        {isTrayScrollable ? (
-          <ScrollView
-            horizontal
-            persistentScrollbar
-            contentContainerStyle={[TILE_AREA_STYLE, { paddingHorizontal: TRAY_PADDING, gap: GRID_GAP }]}
-          >
-            {tiles}
-          </ScrollView>
-        ) : (
-          <View style={TILE_AREA_STYLE}>
-            <TileRows layout={trayLayout}>{tiles}</TileRows>
-          </View>
-        )}
-        <EmptyTrayCue store={store} />
-      </View>
+      {!isEmpty && (
+        <View
+          role="radiogroup"
+          aria-label="Pictures to put in order"
+          style={{ height: OUTLINE_PADDING + trayLayout.gridHeight + TRAY_PADDING }}
+        >
+          {isTrayScrollable ? (
+            <ScrollView
+              horizontal
+              persistentScrollbar
+              contentContainerStyle={[TILE_AREA_STYLE, { paddingHorizontal: TRAY_PADDING, gap: GRID_GAP }]}
+            >
+              {tiles}
+            </ScrollView>
+          ) : (
+            <View style={TILE_AREA_STYLE}>
+              <TileRows layout={trayLayout}>{tiles}</TileRows>
+            </View>
+          )}
+        </View>
+      )}
     </Card>
   );
 }

@@ -67,6 +67,11 @@ defineScene("games-order-7-hinted", async ({ app }) => {
   await app.pressButtons("Hint");
 });
 
+defineScene("games-order-7-filled", async ({ app, page }) => {
+  await app.openApp({ url: "/games/order/cake" });
+  await placePictures(page, CAKE_CAPTIONS);
+});
+
 defineScene("games-order-7-wrong", async ({ app, page }) => {
   const [first, second, ...otherCaptions] = CAKE_CAPTIONS;
   await app.openApp({ url: "/games/order/cake" });
