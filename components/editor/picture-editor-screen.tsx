@@ -4,6 +4,7 @@ import { ButtonRow } from "@/components/ui/button-row";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { Section } from "@/components/ui/section";
+import { useBlockedWrite } from "@/hooks/editor/use-blocked-write";
 import { useFieldScroll } from "@/hooks/editor/use-field-scroll";
 import { useItemRecording } from "@/hooks/editor/use-item-recording";
 import { useToolPosition } from "@/hooks/editor/use-tool-position";
@@ -29,6 +30,8 @@ export function PictureEditorScreen({ itemId, isRecordingAll }: PictureEditorScr
   const { onScrollViewLayout, fieldEvents } = useFieldScroll(scrollViewRef);
   const { hasSideColumn } = useWindowClass();
   const toolPosition = useToolPosition();
+  // The side column cannot hold both the preview and the notice of a blocked write.
+  const hasSidePreview = useBlockedWrite() === null && hasSideColumn;
   const preview = <PicturePreview itemId={itemId} />;
   const voiceSection = <VoiceSection itemId={itemId} recording={recording} />;
 
@@ -39,7 +42,7 @@ export function PictureEditorScreen({ itemId, isRecordingAll }: PictureEditorScr
           <ScreenHeader>
             {toolPosition === "header" && <PictureTools itemId={itemId} buttonClassName="px-3" />}
           </ScreenHeader>
-          {hasSideColumn && <View className="grow justify-center px-4">{preview}</View>}
+          {hasSidePreview && <View className="grow justify-center px-4">{preview}</View>}
         </>
       }
       footer={<PictureEditorFooter itemId={itemId} isRecordingAll={isRecordingAll} />}
@@ -47,12 +50,7 @@ export function PictureEditorScreen({ itemId, isRecordingAll }: PictureEditorScr
       <EditorScrollView key={itemId} ref={scrollViewRef} onLayout={onScrollViewLayout}>
         {toolPosition === "header" && preview}
         {toolPosition === "besidePreview" && (
-          <View className="flex-row flex-wrap items-center gap-2">
-            <View className="grow-[100] basis-36">{preview}</View>
-            <View className="grow gap-2">
-              <PictureTools itemId={itemId} />
-            </View>
-          </View>
+          <PicturePreview itemId={itemId} tools={<PictureTools itemId={itemId} />} />
         )}
         {/* A recording that starts by itself must be in view without scrolling. */}
         {isRecordingAll && voiceSection}

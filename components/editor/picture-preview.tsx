@@ -25,7 +25,8 @@ function useHeightFraction(): number {
   return isNarrow ? 0.2 : 0.26;
 }
 
-export function PicturePreview({ itemId }: { itemId: string }): ReactNode {
+/** `tools` are buttons to show in a column beside the picture. */
+export function PicturePreview({ itemId, tools }: { itemId: string; tools?: ReactNode }): ReactNode {
   const picture = useDraftPicture(itemId);
   const imageWidth = useDraftItem(itemId, (item) => item.imageWidth);
   const imageHeight = useDraftItem(itemId, (item) => item.imageHeight);
@@ -40,18 +41,26 @@ export function PicturePreview({ itemId }: { itemId: string }): ReactNode {
     : fitSize({ width: imageWidth, height: imageHeight }, { width: maxWidth, height: maxHeight });
 
   return (
-    <View className="gap-2" onLayout={onLayout}>
-      <StoryImage
-        accessible
-        role="img"
-        aria-label={`Picture ${number} of ${itemCount}`}
-        picture={picture}
-        className="max-w-full self-center rounded-card"
-        style={{ width: Math.max(width, MIN_IMAGE_SIDE), height: Math.max(height, MIN_IMAGE_SIDE) }}
-        onMissing={() => setMissingImageUri(picture.imageUri)}
-      >
-        <NumberBadge number={number} />
-      </StoryImage>
+    <View className="gap-2">
+      <View className="flex-row items-center gap-2">
+        <View className="flex-1" onLayout={onLayout}>
+          <StoryImage
+            accessible
+            role="img"
+            aria-label={`Picture ${number} of ${itemCount}`}
+            picture={picture}
+            className="max-w-full self-center rounded-card"
+            style={{
+              width: Math.max(Math.floor(width), MIN_IMAGE_SIDE),
+              height: Math.max(Math.floor(height), MIN_IMAGE_SIDE),
+            }}
+            onMissing={() => setMissingImageUri(picture.imageUri)}
+          >
+            <NumberBadge number={number} />
+          </StoryImage>
+        </View>
+        {tools !== undefined && <View className="gap-2">{tools}</View>}
+      </View>
       {isImageMissing && <ReplaceMissingButton itemId={itemId} />}
     </View>
   );

@@ -10,6 +10,8 @@ async function openSymbolBrowser({ app, page }, query = "") {
   await app.getButton("People").waitFor();
   if (query !== "") {
     await page.getByRole("textbox", { name: "Search" }).fill(query);
+    // The results render after a deferred update.
+    await page.getByText("Choose a topic").waitFor({ state: "hidden" });
   }
 }
 
