@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { createReceivePath } from "@/domain/archive/receive-path";
 import { useErrorToast } from "@/hooks/use-error-toast";
+import { runStorageWrite } from "@/services/storage-write-error";
 import { usePlatform } from "@/store/services";
 
 /** Returns the function that opens the document picker, then the Receive screen for the picked file. */
@@ -10,7 +11,8 @@ export function useFilePicker(navigationMethod: "push" | "replace" = "push"): ()
 
   return () =>
     runWithErrorToast("The file did not open.", async () => {
-      const fileUri = await fileExchange.pickFile();
+      // Picking copies the file, which fails when storage is full.
+      const fileUri = await runStorageWrite("the cache directory", fileExchange.pickFile);
       if (fileUri !== null) {
         router[navigationMethod](createReceivePath(fileUri));
       }
