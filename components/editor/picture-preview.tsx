@@ -49,10 +49,11 @@ export function PicturePreview({ itemId, tools }: { itemId: string; tools?: Reac
             role="img"
             aria-label={`Picture ${number} of ${itemCount}`}
             picture={picture}
+            fit="contain"
             className="max-w-full self-center rounded-card"
             style={{
-              width: Math.max(Math.floor(width), MIN_IMAGE_SIDE),
-              height: Math.max(Math.floor(height), MIN_IMAGE_SIDE),
+              width: Math.max(width, MIN_IMAGE_SIDE),
+              height: Math.max(height, MIN_IMAGE_SIDE),
             }}
             onMissing={() => setMissingImageUri(picture.imageUri)}
           >
