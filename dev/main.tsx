@@ -1,3 +1,4 @@
+import "./preview.css";
 import { registerRootComponent } from "expo";
 import { AppRoot } from "@/app-root";
 import { browserPlatform } from "./platform/browser-platform";

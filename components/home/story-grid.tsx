@@ -15,7 +15,7 @@ import { StoryCard } from "./story-card";
 /** At text scale 1, a narrower cell cannot hold the picture count beside "More". */
 const MIN_CELL_WIDTH = 175;
 const MAX_COLUMN_COUNT = 3;
-/** A list that another screen covered is laid out again before it can scroll to a row. */
+/** The time in which a new row and a toast are laid out, before the list can scroll to that row. */
 const LAYOUT_DELAY_MS = 150;
 
 type GridEntry = Story | "heading" | "invitation";
