@@ -1,14 +1,12 @@
 import type { ReactNode } from "react";
 import { Button } from "@/components/ui/button";
 import { useDialogs } from "@/components/ui/use-dialogs";
-import { useErrorToast } from "@/hooks/use-error-toast";
-import { usePlatform } from "@/store/services";
+import { useAppSettingsLink } from "@/hooks/use-app-settings-link";
 
 /** Replaces the recording buttons. Recording is optional here, so no notice takes space from the picture. */
 export function MicrophoneDeniedButton(): ReactNode {
-  const { systemSettings } = usePlatform();
   const { confirmAction } = useDialogs();
-  const runWithErrorToast = useErrorToast();
+  const openAppSettings = useAppSettingsLink();
 
   async function explainPermission(): Promise<void> {
     const shouldOpenSettings = await confirmAction({
@@ -19,7 +17,7 @@ export function MicrophoneDeniedButton(): ReactNode {
       cancelLabel: "Not now",
     });
     if (shouldOpenSettings) {
-      await runWithErrorToast("The phone's settings did not open.", systemSettings.openAppSettings);
+      await openAppSettings();
     }
   }
 

@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
-import { useErrorToast } from "@/hooks/use-error-toast";
-import { usePlatform } from "@/store/services";
+import { useAppSettingsLink } from "@/hooks/use-app-settings-link";
 import { Button } from "./button";
 import type { IconName } from "./icon-glyphs";
 import { Notice } from "./notice";
@@ -13,8 +12,7 @@ interface PermissionNoticeProps {
 
 /** Explains a refused permission, with a button that opens the system settings. */
 export function PermissionNotice(noticeProps: PermissionNoticeProps): ReactNode {
-  const { systemSettings } = usePlatform();
-  const runWithErrorToast = useErrorToast();
+  const openAppSettings = useAppSettingsLink();
 
   return (
     <Notice {...noticeProps}>
@@ -24,7 +22,7 @@ export function PermissionNotice(noticeProps: PermissionNoticeProps): ReactNode 
         variant="tinted"
         size="medium"
         className="grow"
-        onPress={() => runWithErrorToast("The phone's settings did not open.", systemSettings.openAppSettings)}
+        onPress={openAppSettings}
       />
     </Notice>
   );
