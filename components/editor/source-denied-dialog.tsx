@@ -4,8 +4,7 @@ import { ButtonRow } from "@/components/ui/button-row";
 import { Dialog } from "@/components/ui/dialog";
 import { IconChip } from "@/components/ui/icon-chip";
 import type { PickRequest } from "@/domain/draft";
-import { useErrorToast } from "@/hooks/use-error-toast";
-import { usePlatform } from "@/store/services";
+import { useAppSettingsLink } from "@/hooks/use-app-settings-link";
 
 const EXPLANATIONS = {
   camera: {
@@ -24,12 +23,11 @@ interface SourceDeniedDialogProps {
 }
 
 export function SourceDeniedDialog({ source, onClose }: SourceDeniedDialogProps): ReactNode {
-  const { systemSettings } = usePlatform();
-  const runWithErrorToast = useErrorToast();
+  const openAppSettings = useAppSettingsLink();
 
   async function openSettings(): Promise<void> {
     onClose();
-    await runWithErrorToast("The phone's settings did not open.", systemSettings.openAppSettings);
+    await openAppSettings();
   }
 
   return (

@@ -1,14 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { DOUBLE_TAP_INTERVAL_MS } from "@/components/ui/double-tap-guard";
-import { advanceTime, pressButtons } from "./render-app";
-
-/** Presses each button in turn, slowly enough that no two presses are a double tap. */
-export async function pressButtonsSlowly(user, ...names) {
-  for (const name of names) {
-    await advanceTime(DOUBLE_TAP_INTERVAL_MS);
-    await pressButtons(user, name);
-  }
-}
+import { pressButtonsSlowly } from "./render-app";
 
 /** Presses "I said it" for each of `pictureCount` pictures, up to the success screen. */
 export async function confirmAllAnswers(user, pictureCount) {

@@ -70,3 +70,12 @@ export async function pressButtons(user, ...names) {
     }
   }
 }
+
+/** Like pressButtons, with enough time around each press that it is not part of a double tap. */
+export async function pressButtonsSlowly(user, ...names) {
+  await advanceTime(DOUBLE_TAP_INTERVAL_MS);
+  for (const name of names) {
+    await pressButtons(user, name);
+    await advanceTime(DOUBLE_TAP_INTERVAL_MS);
+  }
+}

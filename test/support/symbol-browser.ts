@@ -9,14 +9,6 @@ export async function openSymbolBrowser(options = {}) {
   return app;
 }
 
-/** Like pressButtons, with a delay that keeps two presses from counting as a double tap. */
-export async function pressButtonsSlowly(user, ...names) {
-  for (const name of names) {
-    await pressButtons(user, name);
-    await advanceTime(DOUBLE_TAP_INTERVAL_MS);
-  }
-}
-
 export async function typeQuery(user, query) {
   await user.type(await screen.findByLabelText("Search"), query);
   await advanceTime();

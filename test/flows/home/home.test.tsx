@@ -135,6 +135,14 @@ describe("Duplicate", () => {
   });
 });
 
+test("ignores a tap on the action bar that directly follows the return to Home", async () => {
+  const { user } = await renderApp();
+
+  await pressButtons(user, "Making jam", "Back", "Games");
+
+  expect(screen.getByRole("heading", { name: "Stories" })).toBeOnTheScreen();
+});
+
 test("dismisses Home's toast when a story is opened", async () => {
   const { user, platform } = await renderApp();
   platform.storageFaults.isStorageFull = true;

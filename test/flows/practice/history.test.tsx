@@ -1,8 +1,8 @@
 import { screen, within } from "@testing-library/react-native";
 import { createFakePlatform } from "@/test/fakes/fake-platform";
-import { confirmAllAnswers, getTileByImage, pressButtonsSlowly, showsImage } from "@/test/support/exercise-driver";
+import { confirmAllAnswers, getTileByImage, showsImage } from "@/test/support/exercise-driver";
 import { buildHistoryEntry, buildUncaptionedStory } from "@/test/support/practice-stories";
-import { pressButtons, renderApp } from "@/test/support/render-app";
+import { pressButtons, pressButtonsSlowly, renderApp } from "@/test/support/render-app";
 import { launchServices } from "@/test/support/storage";
 
 /** Restarts the app first, so that only what was stored is shown. */

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
-import { getTileByImage, pressButtonsSlowly } from "@/test/support/exercise-driver";
+import { getTileByImage } from "@/test/support/exercise-driver";
 import { buildUncaptionedStory } from "@/test/support/practice-stories";
-import { getButton, pressButtons, renderApp } from "@/test/support/render-app";
+import { getButton, pressButtons, pressButtonsSlowly, renderApp } from "@/test/support/render-app";
 
 const JAM_URL = "/games/listen/strawberry-jam";
 

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
-import { confirmAllAnswers, pressButtonsSlowly } from "@/test/support/exercise-driver";
+import { confirmAllAnswers } from "@/test/support/exercise-driver";
 import { buildUncaptionedStory } from "@/test/support/practice-stories";
-import { getButton, pressButtons, renderApp } from "@/test/support/render-app";
+import { getButton, pressButtons, pressButtonsSlowly, renderApp } from "@/test/support/render-app";
 import { buildStory } from "@/test/support/stories";
 
 const CAKE_URL = "/games/name/cake";

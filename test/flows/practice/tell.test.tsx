@@ -1,9 +1,9 @@
 import fs from "node:fs";
 import { fileURLToPath } from "node:url";
 import { act, screen } from "@testing-library/react-native";
-import { confirmAllAnswers, pressButtonsSlowly } from "@/test/support/exercise-driver";
+import { confirmAllAnswers } from "@/test/support/exercise-driver";
 import { buildUncaptionedStory } from "@/test/support/practice-stories";
-import { advanceTime, getButton, pressButtons, renderApp } from "@/test/support/render-app";
+import { advanceTime, getButton, pressButtons, pressButtonsSlowly, renderApp } from "@/test/support/render-app";
 import { launchServices, listStoredMediaUris } from "@/test/support/storage";
 
 const CAKE_URL = "/games/tell/cake";

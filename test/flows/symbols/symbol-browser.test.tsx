@@ -1,13 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { createFakePlatform } from "@/test/fakes/fake-platform";
-import { advanceTime, getButton, pressButtons, renderApp } from "@/test/support/render-app";
-import {
-  deleteSymbolSet,
-  openSymbolBrowser,
-  pressButtonsSlowly,
-  typeQuery,
-  selectTab,
-} from "@/test/support/symbol-browser";
+import { advanceTime, getButton, pressButtons, pressButtonsSlowly, renderApp } from "@/test/support/render-app";
+import { deleteSymbolSet, openSymbolBrowser, typeQuery, selectTab } from "@/test/support/symbol-browser";
 
 function listTabNames() {
   return screen.getAllByRole("tab").map((tab) => tab.props.accessibilityLabel);

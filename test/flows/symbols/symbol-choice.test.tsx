@@ -1,8 +1,8 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { readImageName, readSavedStory } from "@/test/support/editor";
-import { advanceTime, getButton, pressButtons, renderApp } from "@/test/support/render-app";
+import { advanceTime, getButton, pressButtons, pressButtonsSlowly, renderApp } from "@/test/support/render-app";
 import { launchServices, listStoredMediaUris } from "@/test/support/storage";
-import { deleteSymbolSet, openSymbolBrowser, pressButtonsSlowly, typeQuery } from "@/test/support/symbol-browser";
+import { deleteSymbolSet, openSymbolBrowser, typeQuery } from "@/test/support/symbol-browser";
 
 async function readDraftItems(platform) {
   return (await launchServices(platform)).draftRepository.draft.getValue().items;

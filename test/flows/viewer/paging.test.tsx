@@ -2,8 +2,7 @@ import { fireEvent, screen, within } from "@testing-library/react-native";
 import { Image } from "expo-image";
 import { parseImageBytes } from "@/test/fakes/image-codec";
 import { choosePicture } from "@/test/support/editor";
-import { pressButtonsSlowly } from "@/test/support/exercise-driver";
-import { advanceTime, getButton, pressButtons, renderApp } from "@/test/support/render-app";
+import { advanceTime, getButton, pressButtons, pressButtonsSlowly, renderApp } from "@/test/support/render-app";
 import { getPositionText, renderViewer, swipePage } from "@/test/support/viewer";
 
 function getImage(pictureName) {

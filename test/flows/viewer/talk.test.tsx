@@ -1,6 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { pressButtonsSlowly } from "@/test/support/exercise-driver";
-import { getButton, pressButtons } from "@/test/support/render-app";
+import { getButton, pressButtons, pressButtonsSlowly } from "@/test/support/render-app";
 import { buildRecording } from "@/test/support/stories";
 import { pressSystemBack } from "@/test/support/system-back";
 import { getPositionText, renderViewer } from "@/test/support/viewer";
