@@ -5,7 +5,7 @@ const config: KnipConfig = {
     "app/**/*.{ts,tsx}",
     "plugins/with-*.ts",
     "dev/{main.tsx,metro.config.js,public/*.js}",
-    "scripts/benchmarks/*.bench.ts",
+    "{scripts,test}/benchmarks/*.bench.ts",
     "scripts/benchmarks/screens/render-counter.js",
     "test/**/*.{test,spec,scenes}.{ts,tsx}",
   ],
