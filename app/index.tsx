@@ -1,5 +1,4 @@
-import { useFocusEffect } from "expo-router";
-import { type ReactNode, useCallback } from "react";
+import type { ReactNode } from "react";
 import { View } from "react-native";
 import { HomeActionBar } from "@/components/home/home-action-bar";
 import { HomeNotices } from "@/components/home/home-notices";
@@ -7,15 +6,10 @@ import { StoryGrid } from "@/components/home/story-grid";
 import { Screen } from "@/components/ui/screen";
 import { ScreenTitle } from "@/components/ui/screen-title";
 import { useWindowClass } from "@/hooks/use-window-class";
-import { useToast } from "@/store/toast";
 
 export default function HomeRoute(): ReactNode {
   const { hasSideColumn } = useWindowClass();
   const title = <ScreenTitle title="Stories" subtitle="Tap a story to start." />;
-  const { dismissToast } = useToast();
-
-  // A message that was shown on Home must not take space from the story that is opened next.
-  useFocusEffect(useCallback(() => dismissToast, [dismissToast]));
 
   return (
     <Screen header={hasSideColumn && <View className="px-4 pt-1">{title}</View>} footer={<HomeActionBar />}>

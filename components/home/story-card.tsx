@@ -7,6 +7,7 @@ import { BasePressable } from "@/components/ui/base-pressable";
 import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import type { Story } from "@/domain/story";
+import { useToast } from "@/store/toast";
 import { formatCount } from "@/utils/format-count";
 import { useStoryActions } from "./use-story-actions";
 
@@ -17,13 +18,20 @@ interface StoryCardProps {
 
 export function StoryCard({ story, coverAspectRatio }: StoryCardProps): ReactNode {
   const openStoryActions = useStoryActions();
+  const { dismissToast } = useToast();
+
+  function openStory(): void {
+    // A message that was shown on Home must not take space from the picture.
+    dismissToast();
+    router.push({ pathname: "/story/[storyId]", params: { storyId: story.id } });
+  }
 
   return (
     <Card className="grow" testID="story-card">
       <BasePressable
         label={story.title}
         className="grow"
-        onPress={() => router.push({ pathname: "/story/[storyId]", params: { storyId: story.id } })}
+        onPress={openStory}
         onLongPress={() => openStoryActions(story)}
       >
         <StoryImage

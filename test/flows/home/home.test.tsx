@@ -1,6 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { createFakePlatform } from "@/test/fakes/fake-platform";
-import { advanceTime, getButton, pressButtons, renderApp } from "@/test/support/render-app";
+import { advanceTime, getButton, pressButtons, pressButtonsSlowly, renderApp } from "@/test/support/render-app";
 import { launchServices, listStoredMediaUris } from "@/test/support/storage";
 import { buildRecording, buildStory } from "@/test/support/stories";
 
@@ -137,8 +137,9 @@ describe("Duplicate", () => {
 
 test("ignores a tap on the action bar that directly follows the return to Home", async () => {
   const { user } = await renderApp();
+  await pressButtonsSlowly(user, "Making jam");
 
-  await pressButtons(user, "Making jam", "Back", "Games");
+  await pressButtons(user, "Back", "Games");
 
   expect(screen.getByRole("heading", { name: "Stories" })).toBeOnTheScreen();
 });

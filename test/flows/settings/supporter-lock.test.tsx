@@ -1,6 +1,6 @@
 import { screen } from "expo-router/testing-library";
 import { createFakePlatform } from "@/test/fakes/fake-platform";
-import { getButton, pressButtons, renderApp } from "@/test/support/render-app";
+import { getButton, pressButtons, pressButtonsSlowly, renderApp } from "@/test/support/render-app";
 import { launchServices, storeStory } from "@/test/support/storage";
 import { buildStory } from "@/test/support/stories";
 import { pressSystemBack } from "@/test/support/system-back";
@@ -109,7 +109,7 @@ describe("while the lock is on", () => {
   test("asks for the code again at the next visit", async () => {
     const { user } = await renderLockedApp();
 
-    await pressButtons(user, "Settings", ...CODE, "Back", "Settings");
+    await pressButtonsSlowly(user, "Settings", ...CODE, "Back", "Settings");
 
     expect(screen.getByText(CODE_PROMPT)).toBeOnTheScreen();
   });

@@ -70,18 +70,18 @@ describe("the second tap of a double tap", () => {
 
   test("on My card leaves the card open", async () => {
     const { user } = await renderViewer();
-    await pressButtonsSlowly(user, "Talk", "My card");
+    await pressButtonsSlowly(user, "Talk");
 
-    await user.press(getButton("Answers"));
+    await pressButtons(user, "My card", "Answers");
 
     expect(screen.getByText("I find speaking hard.")).toBeOnTheScreen();
   });
 
   test("on Close turns no page", async () => {
     const { user } = await renderViewer();
-    await pressButtonsSlowly(user, "Talk", "Close");
+    await pressButtonsSlowly(user, "Talk");
 
-    await user.press(getButton("Next"));
+    await pressButtons(user, "Close", "Next");
 
     expect(getPositionText()).toBe("1 of 3");
   });
