@@ -6,3 +6,7 @@
   display: flex !important;
   visibility: hidden;
 }
+
+textarea {
+  resize: none;
+}

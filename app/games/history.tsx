@@ -19,6 +19,7 @@ export default function HistoryRoute(): ReactNode {
       message: "Your stories stay as they are.",
       confirmLabel: "Clear history",
       cancelLabel: "Keep it",
+      cancelIcon: "check",
       isDestructive: true,
     });
     if (isConfirmed) {

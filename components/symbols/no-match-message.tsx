@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
-import { AppText } from "@/components/ui/app-text";
+import { Notice } from "@/components/ui/notice";
 import { ScreenScrollView } from "@/components/ui/screen-scroll-view";
 import { SYMBOL_SETS, type SymbolSetId } from "@/domain/symbol-sets";
 import { useAnnouncement } from "@/hooks/use-announcement";
@@ -15,12 +14,7 @@ export function NoMatchMessage({ setId, query }: { setId: SymbolSetId; query: st
 
   return (
     <ScreenScrollView contentContainerClassName="gap-2.5 pt-2">
-      <View className="px-0.5">
-        <AppText variant="subheading">{title}</AppText>
-        <AppText variant="detail" color="muted">
-          Try another word.
-        </AppText>
-      </View>
+      <Notice icon="search" tone="primary" title={title} message="Try another word." />
       {otherSetIds.map((otherSetId) => (
         <OtherSetOffer key={otherSetId} setId={otherSetId} query={query} />
       ))}

@@ -64,7 +64,11 @@ export function SearchControls({ query, contentHeight, onChangeQuery }: SearchCo
         />
       </View>
       {showsTabs && (
-        <View style={hasSideColumn && tabListStyle}>
+        // A single tab across the whole width would look like the screen's main button.
+        <View
+          style={hasSideColumn && tabListStyle}
+          className={mergeClassNames(symbolCatalog.setIds.length === 1 && "max-w-44")}
+        >
           <SegmentedControl
             label="Symbol set"
             optionRole="tab"

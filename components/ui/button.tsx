@@ -17,7 +17,7 @@ const getButtonClassName = cva("flex-row items-center justify-center gap-2 round
       subtle: "bg-background",
       plain: "",
       destructive: "bg-destructive",
-      disabled: "bg-surface/60",
+      disabled: "bg-surface opacity-60",
     },
     size: {
       /** Header actions and suggestions. */

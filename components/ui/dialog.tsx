@@ -25,7 +25,7 @@ export function Dialog({ illustration, title, message, onDismiss, children }: Di
   return (
     <Animated.View entering={FadeIn.duration(150)} style={{ flex: 1 }}>
       <ScrollView
-        className="flex-1 bg-black/60"
+        className="flex-1 bg-black/60 dark:bg-black/85"
         contentContainerClassName="grow items-center justify-center px-4"
         contentContainerStyle={{ paddingTop: insets.top + 8, paddingBottom: insets.bottom + 8 }}
         alwaysBounceVertical={false}
@@ -35,7 +35,7 @@ export function Dialog({ illustration, title, message, onDismiss, children }: Di
           aria-modal
           aria-label={title}
           onAccessibilityEscape={onDismiss}
-          className="w-full max-w-105 gap-3 rounded-[28px] border border-border border-continuous bg-background p-4 pt-5"
+          className="w-full max-w-105 gap-3 rounded-[28px] border border-border border-continuous bg-background p-4 pt-5 dark:border-outline"
         >
           <View className="items-center gap-2 pb-1">
             {illustration}
