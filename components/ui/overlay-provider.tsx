@@ -48,7 +48,6 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactNod
     <OverlayContext value={showOverlay}>
       {/* The second tap of a double tap must neither answer a new dialog nor reach the screen behind a closed one. */}
       <DoubleTapGuard actionId={overlay === null ? "screen" : `overlay ${overlay.id}`} className="flex-1">
-        {" "}
         <View className="flex-1" collapsable={false} aria-hidden={overlay !== null}>
           {children}
         </View>

@@ -29,6 +29,13 @@ function listLayoutFaults() {
   return faults;
 }
 
+/** Runs in the page. A browser shows a string outside a Text component, but on a phone it is an error. */
+function listBareStrings() {
+  const views = [...document.querySelectorAll("#root div:not([dir])")];
+  const textNodes = views.flatMap((view) => [...view.childNodes]).filter((node) => node.nodeType === Node.TEXT_NODE);
+  return textNodes.map((node) => node.textContent);
+}
+
 /** Runs in the page. Resolves when the fonts are loaded and no element has changed for 300 ms, or after 2 s. */
 async function waitUntilStable() {
   await document.fonts.ready;
@@ -63,6 +70,7 @@ export function defineScene(name, arrangeScene, { axeExcludedSelector = null } =
     }
     const { violations } = await axeBuilder.analyze();
     expect.soft(violations.map(({ id, nodes }) => `${id}: ${nodes.map((node) => node.html).join(" ")}`)).toEqual([]);
+    expect.soft(await page.evaluate(listBareStrings)).toEqual([]);
     expect(await page.evaluate(listLayoutFaults)).toEqual([]);
   });
 }
