@@ -39,6 +39,7 @@ export function FramedPicture({
       height: Math.min(bounds.height * scale, maxHeight) - 2 * FRAME_WIDTH,
     },
   );
+  const minSide = MIN_IMAGE_SIDE * scale;
 
   return (
     <View
@@ -48,9 +49,10 @@ export function FramedPicture({
     >
       <StoryImage
         picture={picture}
-        fit="contain"
+        // The view has the picture's shape to within a pixel, and "cover" hides that rounding.
+        fit={Math.min(width, height) < minSide ? "contain" : "cover"}
         className="rounded-card"
-        style={{ width: Math.max(width, MIN_IMAGE_SIDE * scale), height: Math.max(height, MIN_IMAGE_SIDE * scale) }}
+        style={{ width: Math.max(width, minSide), height: Math.max(height, minSide) }}
         onMissing={onMissing}
       >
         {children}

@@ -19,6 +19,7 @@ const SLOT_HEIGHT_FRACTIONS = Array.from({ length: 31 }, (_fraction, index) => 0
 const PARTIAL_TILE_FRACTION = 0.2;
 /** Each picture is seen in the tray and in a slot, so neither scores for being more than this much larger. */
 const MAX_AREA_RATIO = 1.6;
+const PREFERRED_TRAY_ROW_HEIGHT_FRACTION = 0.22;
 const MAX_TRAY_ROW_HEIGHT_FRACTION = 0.45;
 /** The minimum size of a touch target. */
 const MIN_IMAGE_HEIGHT = 48;
@@ -52,9 +53,11 @@ function listFittingLayouts(constraints: GridConstraints, trayConstraints: GridC
 function createTrayRowLayout(constraints: GridConstraints): GridLayout {
   const { tileCount, width, height, minTileWidth, captionHeight } = constraints;
   const visibleWidth = width + TRAY_PADDING;
+  const preferredImageHeight = height * PREFERRED_TRAY_ROW_HEIGHT_FRACTION - captionHeight;
+  const preferredWidth = Math.max(minTileWidth, Math.min(preferredImageHeight * PHOTO_ASPECT_RATIO, width / 3));
   const wholeTileCount = Math.max(
     1,
-    Math.floor((visibleWidth - PARTIAL_TILE_FRACTION * minTileWidth) / (minTileWidth + GRID_GAP)),
+    Math.floor((visibleWidth - PARTIAL_TILE_FRACTION * preferredWidth) / (preferredWidth + GRID_GAP)),
   );
   const tileWidth = Math.floor((visibleWidth - wholeTileCount * GRID_GAP) / (wholeTileCount + PARTIAL_TILE_FRACTION));
   const maxImageHeight = Math.max(MIN_IMAGE_HEIGHT, height * MAX_TRAY_ROW_HEIGHT_FRACTION - captionHeight);

@@ -64,3 +64,12 @@ test("four pictures form two columns in both the slots and the tray of a tablet"
     trayLayout: { columnCount: 2 },
   });
 });
+
+test("a scrolling tray's pictures are at least as large as the empty slots on a 360 dp phone", () => {
+  const { slotLayout, trayLayout } = computeOrderLayout(
+    { ...PHONE_CONSTRAINTS, tileCount: 7, width: 328, height: 400 },
+    7,
+  );
+
+  expect(trayLayout.tileWidth).toBeGreaterThanOrEqual(slotLayout.tileWidth);
+});
