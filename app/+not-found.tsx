@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { MessageScreen } from "@/components/ui/message-screen";
 
@@ -8,7 +7,6 @@ export default function NotFoundRoute(): ReactNode {
       icon="help"
       title="This link does not open anything"
       message="Your stories are on the Home screen."
-      action={{ label: "Home", icon: "home", onPress: () => router.dismissTo("/") }}
     />
   );
 }
